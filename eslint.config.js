@@ -5,7 +5,7 @@ const playwrightPlugin = require("eslint-plugin-playwright");
 const globals = require("globals");
 
 const JEST_FILES = ["**/*.test.{js,jsx}", "test/**/*.{js,jsx}"];
-const SHARED_DIRECTORIES = ["src/providers", "src/theme", "src/i18n", "src/config"];
+const SHARED_DIRECTORIES = ["src/providers", "src/hooks", "src/theme", "src/i18n", "src/config"];
 
 const LAYER_MESSAGE = "Imports run app → components → features → lib.";
 const SHARED_MESSAGE = "Only app/, src/components and the hooks of a feature import this module.";
