@@ -1,0 +1,103 @@
+package servertest
+
+import (
+	"io"
+	"mime/quotedprintable"
+	"net"
+	"net/mail"
+	"regexp"
+	"strings"
+	"sync/atomic"
+	"testing"
+
+	"github.com/emersion/go-smtp"
+	"github.com/stretchr/testify/require"
+
+	"hometime/server/internal/config"
+)
+
+const smsGatewayDomain = "@sms.example.com"
+
+var signInCodePattern = regexp.MustCompile(`\b\d{6}\b`)
+
+// SMTPSink is an SMTP server that records each SMS by recipient.
+type SMTPSink struct {
+	port          int
+	texts         inbox[string]
+	rejectionCode atomic.Int64
+}
+
+// StartSMTPSink listens on a free loopback port until the test ends.
+func StartSMTPSink(t testing.TB) *SMTPSink {
+	t.Helper()
+	listener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
+	require.NoError(t, err)
+	sink := &SMTPSink{port: listener.Addr().(*net.TCPAddr).Port}
+	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
+		return &smtpSession{sink: sink}, nil
+	}))
+	go func() { _ = server.Serve(listener) }()
+	t.Cleanup(func() { _ = listener.Close() })
+	return sink
+}
+
+// Settings returns the configuration that sends SMS to the sink.
+func (s *SMTPSink) Settings() config.SMTP {
+	return config.SMTP{
+		Host: "127.0.0.1", Port: s.port, TLS: config.SMTPTLSNone,
+		From: "hometime@example.com", RecipientTemplate: "{e164}" + smsGatewayDomain,
+	}
+}
+
+// RejectRecipients answers each RCPT TO with replyCode. A replyCode of 0 accepts them again.
+func (s *SMTPSink) RejectRecipients(replyCode int) {
+	s.rejectionCode.Store(int64(replyCode))
+}
+
+// WaitForText removes and returns the oldest unread SMS to phone.
+func (s *SMTPSink) WaitForText(t testing.TB, phone string) string {
+	t.Helper()
+	return s.texts.waitForItem(t, phone, func(string) bool { return true })
+}
+
+// CountUnreadTexts returns how many SMS to phone have arrived and have not been read.
+func (s *SMTPSink) CountUnreadTexts(phone string) int {
+	return s.texts.countItems(phone)
+}
+
+// ReadSignInCode removes the oldest unread sign-in SMS to phone and returns its code.
+func (s *SMTPSink) ReadSignInCode(t testing.TB, phone string) string {
+	t.Helper()
+	return signInCodePattern.FindString(s.texts.waitForItem(t, phone, signInCodePattern.MatchString))
+}
+
+type smtpSession struct {
+	sink      *SMTPSink
+	recipient string
+}
+
+func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if replyCode := s.sink.rejectionCode.Load(); replyCode != 0 {
+		// Real servers quote the address too.
+		return &smtp.SMTPError{Code: int(replyCode), Message: recipient + " is unavailable"}
+	}
+	s.recipient = recipient
+	return nil
+}
+
+func (s *smtpSession) Data(reader io.Reader) error {
+	message, err := mail.ReadMessage(reader)
+	if err != nil {
+		return err
+	}
+	text, err := io.ReadAll(quotedprintable.NewReader(message.Body))
+	if err != nil {
+		return err
+	}
+	s.sink.texts.addItem(strings.TrimSuffix(s.recipient, smsGatewayDomain), strings.TrimSpace(string(text)))
+	return nil
+}
+
+func (*smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
+func (*smtpSession) Reset()                               {}
+func (*smtpSession) Logout() error                        { return nil }
