@@ -80,17 +80,6 @@ func Load(environment map[string]string) (Config, error) {
 	return config, config.validate()
 }
 
-// LoadDatabaseURL reads only DATABASE_URL, for the commands that need no other setting.
-func LoadDatabaseURL(environment map[string]string) (string, error) {
-	config, err := parseEnvironment[struct {
-		DatabaseURL string `env:"DATABASE_URL,notEmpty"`
-	}](environment)
-	if err != nil {
-		return "", err
-	}
-	return config.DatabaseURL, validateDatabaseURL(config.DatabaseURL)
-}
-
 // ListDisabledFeatures maps each optional feature that is off to the variable that enables it.
 func (c *Config) ListDisabledFeatures() map[string]string {
 	disabledFeatures := map[string]string{}

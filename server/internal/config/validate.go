@@ -10,7 +10,6 @@ import (
 	"slices"
 	"strconv"
 
-	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/redis/go-redis/v9"
 )
 
@@ -24,9 +23,10 @@ var (
 
 // validate reports every invalid variable. The messages omit the values, which can hold passwords.
 func (c *Config) validate() error {
+	_, databaseError := parseDatabaseURL(c.DatabaseURL)
 	_, redisError := redis.ParseURL(c.RedisURL)
 	return errors.Join(
-		validateDatabaseURL(c.DatabaseURL),
+		databaseError,
 		checkRule(redisError == nil, "REDIS_URL must be a URL such as redis://localhost:6379/0"),
 		checkRule(len(c.JWTSecret) >= minJWTSecretBytes, "JWT_SECRET must be at least 32 bytes long"),
 		checkRule(isHTTPURL(c.PublicURL), "PUBLIC_URL must be an http or https URL"),
@@ -42,11 +42,6 @@ func (c *Config) validate() error {
 		c.Apps.validate(),
 		c.validatePush(),
 	)
-}
-
-func validateDatabaseURL(databaseURL string) error {
-	_, err := pgxpool.ParseConfig(databaseURL)
-	return checkRule(err == nil, "DATABASE_URL must be a URL such as postgres://localhost:5432/hometime")
 }
 
 func (s SMTP) validate() error {
