@@ -1,0 +1,7 @@
+/**
+ * @typedef {{pickups: import("@/lib/api/schema").Pickup[], nextCursor: string | null}} PickupPage
+ * @returns {Promise<PickupPage>}
+ */
+export function fetchPickups(apiClient, cursor) {
+  return apiClient.request({ url: "/pickups", params: { cursor } });
+}
