@@ -1,0 +1,1 @@
+export { RestoreAccountScreen as default } from "@/components/fallback/RestoreAccountScreen";

@@ -1,0 +1,1 @@
+export { FirstSelfieScreen as default } from "@/components/selfie/SelfieScreens";

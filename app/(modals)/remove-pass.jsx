@@ -1,0 +1,1 @@
+export { RemovePassScreen as default } from "@/components/settings/RemovePassScreen";

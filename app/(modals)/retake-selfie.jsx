@@ -1,0 +1,1 @@
+export { RetakeSelfieScreen as default } from "@/components/selfie/SelfieScreens";

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from "react-native";
+
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+
+import { AppText } from "./AppText";
+import { IconTile } from "./IconTile";
+
+/** A centred, announced explanation of an empty, blocked or failed state. */
+export function StatusMessage({ icon, tone, title, body, isProminent, children }) {
+  useAnnouncement([title, body].filter(Boolean).join("\n"));
+
+  return (
+    <View style={styles.message}>
+      <IconTile icon={icon} tone={tone} size={isProminent ? "round" : "large"} />
+      <AppText
+        role="heading"
+        variant={isProminent ? "display" : "title"}
+        align="center"
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {body && (
+        <AppText color="textSecondary" align="center" style={styles.text}>
+          {body}
+        </AppText>
+      )}
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: {
+    alignItems: "center",
+    flexGrow: 1,
+    gap: 8,
+    justifyContent: "center",
+    paddingVertical: 8,
+  },
+  title: { marginTop: 10, maxWidth: "100%" },
+  text: { maxWidth: "100%" },
+  actions: { alignItems: "center", gap: 20, marginTop: 16, maxWidth: "100%" },
+});

@@ -1,0 +1,59 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/common/AppText";
+import { Chip } from "@/components/common/Chip";
+import { ListCell } from "@/components/common/ListCell";
+import { PassTile } from "@/components/pass/PassTile";
+import { formatChildNames } from "@/features/passes/childNames";
+import { PASS_TYPE_KEYS } from "@/features/passes/passText";
+import { useDateFormatter } from "@/providers/LocaleProvider";
+
+export const PickupRow = memo(function PickupRow({ pickup, isFirst, isLast }) {
+  const { t } = useTranslation();
+  const { formatTime } = useDateFormatter();
+
+  return (
+    <ListCell isFirst={isFirst} isLast={isLast}>
+      <View accessible style={styles.row}>
+        <PassTile type={pickup.passType} />
+        <View style={styles.details}>
+          <View style={styles.titleRow}>
+            <AppText variant="heading" style={styles.names}>
+              {formatChildNames(pickup.children)}
+            </AppText>
+            <AppText variant="secondaryStrong">
+              {formatTime(Date.parse(pickup.at), { timeZone: pickup.schoolTimezone })}
+            </AppText>
+          </View>
+          <AppText variant="secondary" color="textSecondary">
+            {pickup.schoolName}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {t(PASS_TYPE_KEYS[pickup.passType].label)}
+          </AppText>
+          {pickup.identityCheck !== "passed" && (
+            <Chip
+              tone="danger"
+              icon="user-x"
+              label={t("history.notReleased")}
+              style={styles.chip}
+            />
+          )}
+          {pickup.flaggedOffHours && (
+            <Chip tone="warning" icon="flag" label={t("history.flagged")} style={styles.chip} />
+          )}
+        </View>
+      </View>
+    </ListCell>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: 12, paddingHorizontal: 16, paddingVertical: 13 },
+  details: { flex: 1 },
+  titleRow: { alignItems: "baseline", columnGap: 10, flexDirection: "row", flexWrap: "wrap" },
+  names: { flexBasis: 140, flexGrow: 1 },
+  chip: { alignSelf: "flex-start", marginTop: 6 },
+});

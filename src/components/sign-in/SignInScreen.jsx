@@ -1,0 +1,102 @@
+import { getLocales } from "expo-localization";
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/common/AppText";
+import { Button } from "@/components/common/Button";
+import { FadeIn } from "@/components/common/FadeIn";
+import { TwoToneTitle } from "@/components/common/Headings";
+import { Notice } from "@/components/common/Notice";
+import { OfflineNotice } from "@/components/common/OfflineNotice";
+import { Page } from "@/components/common/Page";
+import { ROUTES } from "@/config/routes";
+import { createPhoneInput, parsePhoneInput } from "@/features/auth/phoneNumber";
+import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { getErrorText } from "@/i18n/errorText";
+import { useConnectionStore, useSessionStore, useSignInStore } from "@/providers/appContext";
+
+import { PassStack } from "./PassStack";
+import { PhoneField } from "./PhoneField";
+import { Wordmark } from "./Wordmark";
+
+function SessionEndNotice() {
+  const { t } = useTranslation();
+  const endReason = useSessionStore((state) => state.endReason);
+
+  if (endReason === "accountDeleted") {
+    return <Notice tone="success" icon="check-circle" text={t("signIn.accountDeleted")} />;
+  }
+  if (endReason !== "unauthorized") return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="log-out"
+      title={t("signIn.signedOutTitle")}
+      text={t("signIn.signedOutBody")}
+    />
+  );
+}
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const sendCode = useSignInStore((state) => state.sendCode);
+  const hasNetwork = useConnectionStore((state) => state.hasNetwork);
+  const [phoneInput, setPhoneInput] = useState(() => createPhoneInput(getLocales()[0].regionCode));
+  const [isInvalid, setIsInvalid] = useState(false);
+
+  const send = useAsyncAction(async () => {
+    const phone = parsePhoneInput(phoneInput);
+    setIsInvalid(phone === null);
+    if (phone === null) return;
+    await sendCode(phone);
+    router.navigate(ROUTES.code);
+  });
+
+  function changePhoneInput(nextInput) {
+    setPhoneInput(nextInput);
+    setIsInvalid(false);
+    send.clearError();
+  }
+
+  const footer = (
+    <>
+      <OfflineNotice text={t("signIn.offline")} />
+      <Button
+        label={t("signIn.send")}
+        isBusy={send.isPending}
+        isDisabled={!hasNetwork}
+        onPress={send.run}
+      />
+      {hasNetwork && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t("signIn.sendHint")}
+        </AppText>
+      )}
+    </>
+  );
+
+  return (
+    <Page footer={footer}>
+      <Wordmark />
+      <SessionEndNotice />
+      <PassStack />
+      <FadeIn index={1}>
+        <TwoToneTitle firstLine={t("signIn.titleFirst")} secondLine={t("signIn.titleSecond")} />
+      </FadeIn>
+      <FadeIn index={2}>
+        <AppText color="textSecondary">{t("signIn.intro")}</AppText>
+      </FadeIn>
+      <FadeIn index={3}>
+        <PhoneField
+          value={phoneInput}
+          errorText={
+            isInvalid ? t("signIn.invalidPhone") : send.error && getErrorText(send.error, t)
+          }
+          onChange={changePhoneInput}
+          onSubmit={() => hasNetwork && send.run()}
+        />
+      </FadeIn>
+    </Page>
+  );
+}

@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { ListHeading } from "@/components/common/Headings";
+import { ErrorNotice, Notice } from "@/components/common/Notice";
+import { PullToRefresh } from "@/components/common/PullToRefresh";
+import { TAB_LIST_STYLE } from "@/components/navigation/TabPage";
+import { useOfflineText } from "@/components/pass/useOfflineText";
+import { useNowMs } from "@/features/clock/hooks/useNowMs";
+import { buildWalletRows } from "@/features/passes/walletRows";
+import { isConnectionError } from "@/lib/api/apiError";
+import { useInvitationStore, usePassStore } from "@/providers/appContext";
+
+import { InvitationRow } from "./InvitationRow";
+import { PassCard } from "./PassCard";
+import { WalletFilters } from "./WalletFilters";
+import { WalletPlaceholder } from "./WalletPlaceholder";
+
+const CLOCK_INTERVAL_MS = 15_000;
+
+function RefreshNotice({ nowMs }) {
+  const offlineText = useOfflineText(nowMs);
+  const error = usePassStore((state) =>
+    state.lastCheckedAtMs === null ? null : state.refreshError,
+  );
+
+  if (offlineText) return <Notice tone="warning" icon="wifi-off" text={offlineText} />;
+  return error && !isConnectionError(error) && <ErrorNotice error={error} />;
+}
+
+export function WalletList({ onPaste, onRefresh }) {
+  const { t } = useTranslation();
+  const passes = usePassStore((state) => state.passes);
+  const invitations = useInvitationStore((state) => state.invitations);
+  const [filter, setFilter] = useState("all");
+  const nowMs = useNowMs(CLOCK_INTERVAL_MS);
+
+  function renderRow({ item: { family, pass, availability } }) {
+    if (family)
+      return <ListHeading text={t("wallet.family", { name: family.parentDisplayName })} />;
+    return <PassCard pass={pass} availability={availability} nowMs={nowMs} />;
+  }
+
+  return (
+    <FlatList
+      contentContainerStyle={TAB_LIST_STYLE}
+      data={buildWalletRows(passes, filter, nowMs)}
+      initialNumToRender={7}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <RefreshNotice nowMs={nowMs} />
+          {passes.length > 0 && <WalletFilters filter={filter} onChange={setFilter} />}
+          {invitations.map((invitation) => (
+            <InvitationRow key={invitation.token} invitation={invitation} />
+          ))}
+        </View>
+      }
+      ListEmptyComponent={
+        <WalletPlaceholder
+          filter={filter}
+          onPaste={onPaste}
+          onRetry={onRefresh}
+          onShowAll={() => setFilter("all")}
+        />
+      }
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      renderItem={renderRow}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 8, paddingBottom: 8 },
+});
