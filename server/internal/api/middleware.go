@@ -86,5 +86,7 @@ func allowOrigins(origins []string) gin.HandlerFunc {
 		AllowHeaders:  []string{"Authorization", "Content-Type", "Accept-Language"},
 		ExposeHeaders: []string{"Retry-After", "X-Request-Id"},
 		MaxAge:        2 * time.Hour,
+		// Phones send an Origin of their own with a WebSocket handshake, which carries no credential.
+		AllowOriginWithContextFunc: func(c *gin.Context, _ string) bool { return c.IsWebsocket() },
 	})
 }

@@ -1,6 +1,8 @@
 package: model
 generate:
   models: true
+additional-imports:
+  - package: github.com/google/uuid
 compatibility:
   always-prefix-enum-values: true
   # Generates allOf as struct embedding, so that a ParentPass contains a Pass.
@@ -11,6 +13,6 @@ output-options:
   type-mapping:
     string:
       formats:
-        uuid: { type: uuid.UUID, import: github.com/google/uuid }
+        uuid: { type: uuid.UUID }
         date: { type: string }
         binary: { type: "[]byte" }
