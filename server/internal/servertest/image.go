@@ -37,3 +37,10 @@ func BuildSelfieForm(t testing.TB, content []byte) (body []byte, contentType str
 	require.NoError(t, writer.Close())
 	return form.Bytes(), writer.FormDataContentType()
 }
+
+// PutSelfie uploads content as the selfie.
+func (c *Client) PutSelfie(t testing.TB, content []byte) *Response {
+	t.Helper()
+	form, contentType := BuildSelfieForm(t, content)
+	return c.WithHeader("Content-Type", contentType).Put(t, "/me/selfie", form)
+}
