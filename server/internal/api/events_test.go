@@ -22,8 +22,8 @@ func TestEventsReachSocketsOfEveryReplica(t *testing.T) {
 
 	s.Parent.RevokePass(t, pass.ID)
 
-	localSocket.RequirePassUpdate(t, pass, model.PassStateRevoked)
-	replicaSocket.RequirePassUpdate(t, pass, model.PassStateRevoked)
+	localSocket.WaitForPassState(t, pass, model.PassStateRevoked)
+	replicaSocket.WaitForPassState(t, pass, model.PassStateRevoked)
 }
 
 func TestEventsReachOnlyTheirDelegate(t *testing.T) {
@@ -37,7 +37,9 @@ func TestEventsReachOnlyTheirDelegate(t *testing.T) {
 	s.Parent.RevokePass(t, otherPass.ID)
 	s.Parent.RevokePass(t, ownPass.ID)
 
-	socket.RequirePassUpdate(t, ownPass, model.PassStateRevoked)
+	for _, event := range socket.WaitForPassState(t, ownPass, model.PassStateRevoked) {
+		assert.NotEqual(t, otherPass.ID, event.PassID)
+	}
 }
 
 func TestEventsReportFailedAndPassedIdentityChecks(t *testing.T) {
@@ -49,11 +51,19 @@ func TestEventsReportFailedAndPassedIdentityChecks(t *testing.T) {
 	failedPickup := s.Gate.RecordPickup(t, s.ScanPass(t, pass.ID).ID, model.IdentityCheckFailed)
 	pickup := s.CompletePickup(t, pass.ID)
 
-	assert.ElementsMatch(t, []model.EventMessage{
-		{Type: "pickup.recorded", PickupID: failedPickup.ID},
-		{Type: "pickup.recorded", PickupID: pickup.ID},
-		{Type: "pass.updated", PassID: pass.ID, State: model.PassStateUsed},
-	}, []model.EventMessage{socket.ReadEvent(t), socket.ReadEvent(t), socket.ReadEvent(t)})
+	socket.WaitForEvent(t, model.EventMessage{Type: "pickup.recorded", PickupID: failedPickup.ID})
+	socket.WaitForEvent(t, model.EventMessage{Type: "pickup.recorded", PickupID: pickup.ID})
+}
+
+func TestEventsReportThatARedPassIsUsed(t *testing.T) {
+	t.Parallel()
+	s := servertest.StartScenario(t)
+	pass := s.CreateActivePass(t, model.PassTypeRed)
+	socket := s.Delegate.OpenSocket(t)
+
+	s.CompletePickup(t, pass.ID)
+
+	socket.WaitForPassState(t, pass, model.PassStateUsed)
 }
 
 func TestEventsReportSMSInvitation(t *testing.T) {
@@ -63,7 +73,7 @@ func TestEventsReportSMSInvitation(t *testing.T) {
 
 	s.IssuePass(t, model.PassTypeBlue, func(request *model.PassRequest) { request.SentVia = model.SentViaSMS })
 
-	assert.Equal(t, model.EventMessage{Type: "invitation.created"}, socket.ReadEvent(t))
+	socket.WaitForEvent(t, model.EventMessage{Type: "invitation.created"})
 }
 
 func TestEventsCloseWith4401OnEveryReplicaWhenTheSessionEnds(t *testing.T) {

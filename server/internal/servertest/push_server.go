@@ -1,15 +1,20 @@
 package servertest
 
 import (
+	"crypto/rand"
 	"crypto/x509"
+	"encoding/hex"
 	"encoding/json"
 	"encoding/pem"
 	"net/http"
 	"net/http/httptest"
 	"sync"
+	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/require"
+
+	"hometime/server/internal/model"
 )
 
 const maxPushPayloadBytes = 4096
@@ -28,6 +33,9 @@ type pushServer struct {
 	pushes   inbox[Push]
 	mutex    sync.Mutex
 	failures map[string]*pushFailure
+
+	pauseLock    sync.RWMutex
+	requestCount atomic.Int64
 }
 
 type pushFailure struct {
@@ -60,10 +68,32 @@ func (s *pushServer) CountUnreadPushes(deviceToken string) int {
 	return s.pushes.countItems(deviceToken)
 }
 
+// PauseRequests makes requests wait until resume is called.
+func (s *pushServer) PauseRequests(t testing.TB) (resume func()) {
+	t.Helper()
+	s.pauseLock.Lock()
+	resume = sync.OnceFunc(s.pauseLock.Unlock)
+	t.Cleanup(resume)
+	return resume
+}
+
+// WaitForRequest returns once any request has arrived, including one that is paused.
+func (s *pushServer) WaitForRequest(t testing.TB) {
+	t.Helper()
+	WaitUntil(t, "a push request arrives", func() bool { return s.requestCount.Load() > 0 })
+}
+
 func (s *pushServer) startListening(t testing.TB, handler http.Handler) {
 	t.Helper()
 	s.failures = map[string]*pushFailure{}
-	server := httptest.NewUnstartedServer(handler)
+	server := httptest.NewUnstartedServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		s.requestCount.Add(1)
+		s.pauseLock.RLock()
+		defer s.pauseLock.RUnlock()
+		if request.Context().Err() == nil {
+			handler.ServeHTTP(writer, request)
+		}
+	}))
 	s.url = "http://" + server.Listener.Addr().String()
 	server.Config.Protocols = &http.Protocols{}
 	server.Config.Protocols.SetHTTP1(true)
@@ -80,6 +110,14 @@ func (s *pushServer) acceptPush(deviceToken string, push Push) *pushFailure {
 	}
 	s.pushes.addItem(deviceToken, push)
 	return nil
+}
+
+// RegisterDevice registers a new device of platform, and returns its device token.
+func (d *Delegate) RegisterDevice(t testing.TB, platform model.Platform) string {
+	t.Helper()
+	device := model.DeviceRegistration{Platform: platform, Token: hex.EncodeToString([]byte(rand.Text()))}
+	d.Put(t, "/me/device", device).RequireStatus(t, http.StatusNoContent)
+	return device.Token
 }
 
 func encodePrivateKeyPEM(t testing.TB, privateKey any) string {
