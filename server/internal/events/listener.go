@@ -31,6 +31,7 @@ func (h *Hub) Run(ctx context.Context, database *store.Store) {
 }
 
 func (h *Hub) handleListenerStart() {
+	slog.Info("event listener started")
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	h.isListening = true

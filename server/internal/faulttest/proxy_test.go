@@ -9,8 +9,8 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// tcpProxy sits between the server and a service. Stop drops its connections and refuses new ones
-// until Start.
+// tcpProxy sits between the server and a service. It keeps its port during a fault, so that no
+// parallel test can take it.
 type tcpProxy struct {
 	*toxiproxy.Proxy
 }
@@ -24,15 +24,25 @@ func startTCPProxy(t *testing.T, upstreamAddress string) tcpProxy {
 	return tcpProxy{proxy}
 }
 
+// dropConnections closes every current and new connection.
+func (p tcpProxy) dropConnections(t *testing.T) {
+	t.Helper()
+	p.addToxic(t, `{"type": "timeout", "stream": "upstream", "attributes": {"timeout": 1}}`)
+}
+
 // discardReplies keeps connections open and accepts new ones, but forwards no reply.
 func (p tcpProxy) discardReplies(t *testing.T) {
 	t.Helper()
-	_, err := p.Toxics.AddToxicJson(strings.NewReader(`{"type": "timeout", "attributes": {"timeout": 0}}`))
-	require.NoError(t, err)
+	p.addToxic(t, `{"type": "timeout", "stream": "downstream", "attributes": {"timeout": 0}}`)
 }
 
-// forwardReplies reverts discardReplies.
-func (p tcpProxy) forwardReplies(t *testing.T) {
+func (p tcpProxy) removeFaults(t *testing.T) {
 	t.Helper()
 	p.Toxics.ResetToxics(t.Context())
+}
+
+func (p tcpProxy) addToxic(t *testing.T, definition string) {
+	t.Helper()
+	_, err := p.Toxics.AddToxicJson(strings.NewReader(definition))
+	require.NoError(t, err)
 }
