@@ -37,7 +37,7 @@ export function createStores({ services, apiClient, reportError }) {
   const pickups = createPickupStore(dependencies);
   const secrets = createSecretStore(dependencies);
   const passes = createPassStore(dependencies, { clock, secrets, pickups });
-  const invitations = createInvitationStore(dependencies, { passes });
+  const invitations = createInvitationStore(dependencies, { passes, profile });
   const lock = createLockStore(dependencies, { profile });
   const session = createSessionStore(dependencies, {
     accountStores: [profile, passes, pickups],

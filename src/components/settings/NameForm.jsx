@@ -41,6 +41,7 @@ export function NameForm({ draft, onChangeDraft, onClose }) {
   return (
     <SheetContent
       title={t("settings.nameTitle")}
+      onClose={onClose}
       footer={<Button label={t("settings.save")} isBusy={save.isPending} onPress={save.run} />}
     >
       <AppText color="textSecondary">{t("settings.nameIntro")}</AppText>

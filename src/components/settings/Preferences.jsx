@@ -64,7 +64,7 @@ export function PreferencePicker({ name, onClose }) {
   }
 
   return (
-    <SheetContent title={t(titleKey)}>
+    <SheetContent title={t(titleKey)} onClose={onClose}>
       <View role="radiogroup" aria-label={t(titleKey)}>
         <Card color="surfaceRaised">
           {Object.entries(options).map(([value, { icon, labelKey, detailKey }]) => (

@@ -4,11 +4,12 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { OptionRow } from "@/components/common/OptionRow";
+import { SheetHeader } from "@/components/common/SheetContent";
 import { TextField } from "@/components/common/TextField";
 import { searchCountries } from "@/features/auth/countries";
 import { GUTTER } from "@/theme/layout";
 
-export function CountryPicker({ selectedCode, onSelect }) {
+export function CountryPicker({ selectedCode, onSelect, onClose }) {
   const { t, i18n } = useTranslation();
   const { height } = useWindowDimensions();
   const [query, setQuery] = useState("");
@@ -21,6 +22,7 @@ export function CountryPicker({ selectedCode, onSelect }) {
   return (
     <View style={[styles.picker, { height }]}>
       <View style={styles.search}>
+        <SheetHeader title={t("signIn.countryTitle")} onClose={onClose} />
         <TextField
           label={t("signIn.countrySearch")}
           autoCorrect={false}
@@ -59,6 +61,6 @@ export function CountryPicker({ selectedCode, onSelect }) {
 
 const styles = StyleSheet.create({
   picker: { flexShrink: 1 },
-  search: { paddingBottom: 10, paddingHorizontal: GUTTER },
+  search: { gap: 6, paddingBottom: 10, paddingHorizontal: GUTTER },
   empty: { padding: GUTTER },
 });

@@ -36,10 +36,11 @@ function CountryButton({ countryCode, onPress }) {
 export function PhoneField({ value, errorText, onChange, onSubmit }) {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const closePicker = () => setIsPickerOpen(false);
 
   function selectCountry(country) {
     onChange(updatePhoneInput({ country, text: "" }, value.text));
-    setIsPickerOpen(false);
+    closePicker();
   }
 
   return (
@@ -54,8 +55,14 @@ export function PhoneField({ value, errorText, onChange, onSubmit }) {
         onChangeText={(text) => onChange(updatePhoneInput(value, text))}
         onSubmitEditing={onSubmit}
       />
-      <Sheet onClose={() => setIsPickerOpen(false)}>
-        {isPickerOpen && <CountryPicker selectedCode={value.country} onSelect={selectCountry} />}
+      <Sheet onClose={closePicker}>
+        {isPickerOpen && (
+          <CountryPicker
+            selectedCode={value.country}
+            onSelect={selectCountry}
+            onClose={closePicker}
+          />
+        )}
       </Sheet>
     </>
   );

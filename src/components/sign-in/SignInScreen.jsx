@@ -87,16 +87,13 @@ export function SignInScreen() {
       <FadeIn index={2}>
         <AppText color="textSecondary">{t("signIn.intro")}</AppText>
       </FadeIn>
-      <FadeIn index={3}>
-        <PhoneField
-          value={phoneInput}
-          errorText={
-            isInvalid ? t("signIn.invalidPhone") : send.error && getErrorText(send.error, t)
-          }
-          onChange={changePhoneInput}
-          onSubmit={() => hasNetwork && send.run()}
-        />
-      </FadeIn>
+
+      <PhoneField
+        value={phoneInput}
+        errorText={isInvalid ? t("signIn.invalidPhone") : send.error && getErrorText(send.error, t)}
+        onChange={changePhoneInput}
+        onSubmit={() => hasNetwork && send.run()}
+      />
     </Page>
   );
 }

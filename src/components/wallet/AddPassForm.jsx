@@ -6,7 +6,7 @@ import { SheetContent } from "@/components/common/SheetContent";
 import { TextField } from "@/components/common/TextField";
 
 /** `link` is the result of useInvitationLink. */
-export function AddPassForm({ link, onPaste }) {
+export function AddPassForm({ link, onPaste, onClose }) {
   const { t } = useTranslation();
   const footer =
     link.text.trim() === "" ? (
@@ -16,7 +16,7 @@ export function AddPassForm({ link, onPaste }) {
     );
 
   return (
-    <SheetContent title={t("addPass.title")} footer={footer}>
+    <SheetContent title={t("addPass.title")} footer={footer} onClose={onClose}>
       <AppText color="textSecondary">{t("addPass.intro")}</AppText>
       <TextField
         label={t("addPass.label")}

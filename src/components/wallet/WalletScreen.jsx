@@ -52,7 +52,7 @@ export function WalletScreen() {
 
   const sheets = {
     guide: <PassGuide onClose={closeSheet} />,
-    addPass: <AddPassForm link={link} onPaste={paste.run} />,
+    addPass: <AddPassForm link={link} onPaste={paste.run} onClose={closeSheet} />,
   };
   const actions = (
     <>

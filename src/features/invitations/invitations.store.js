@@ -5,7 +5,7 @@ import { coalesceCalls } from "@/lib/async/coalesceCalls";
 import { fetchInvitation, fetchInvitations, postAcceptance, postDecline } from "./invitations.api";
 
 /** Answering an invitation needs the network, so none is cached. */
-export function createInvitationStore({ apiClient }, { passes }) {
+export function createInvitationStore({ apiClient, reportError }, { passes, profile }) {
   return createStore((set, get) => {
     function removeInvitation(token) {
       set({ invitations: get().invitations.filter((invitation) => invitation.token !== token) });
@@ -26,6 +26,8 @@ export function createInvitationStore({ apiClient }, { passes }) {
       async acceptInvitation(token) {
         passes.getState().addPass(await postAcceptance(apiClient, token));
         removeInvitation(token);
+        // The first accepted pass gives the account its name.
+        profile.getState().refreshProfile().catch(reportError);
       },
 
       async declineInvitation(token) {
