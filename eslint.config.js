@@ -33,7 +33,10 @@ module.exports = defineConfig([
   expoConfig,
   {
     files: ["**/*.{js,jsx}"],
-    settings: { "import/resolver": { typescript: { project: "jsconfig.json" } } },
+    settings: {
+      "import/internal-regex": "^@/",
+      "import/resolver": { typescript: { project: "jsconfig.json" } },
+    },
     rules: {
       "import/default": "error",
       "import/named": "error",

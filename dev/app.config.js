@@ -8,6 +8,6 @@ module.exports = {
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: ["ios", "android", "web"],
-  web: { favicon: "../assets/icon.png" },
+  web: { favicon: require.resolve("../assets/icon.png") },
   extra: { apiUrl: process.env.HOMETIME_API_URL },
 };
