@@ -8,7 +8,7 @@ info:
     - Send `Authorization: Bearer <token>` on every route that is not marked public. A 401 means
       that the session has ended; a dependency failure is always a 503.
     - Every error body is an `Error`. Branch on `code`. Show `message`, which follows
-      `Accept-Language` (`en` or `es`).
+      `Accept-Language` (`en` or `es`). A defect in the server is a 500 `internalError`.
     - A resource of another delegate, family or school is a 404.
     - JSON bodies are limited to 64 KB. Whitespace around each string is removed before
       validation. An unknown property is a 400.

@@ -1,6 +1,7 @@
 package api
 
 import (
+	"net/url"
 	"strconv"
 
 	"github.com/gin-gonic/gin"
@@ -30,8 +31,13 @@ func getResourceID(c *gin.Context) uuid.UUID {
 
 // parsePage reads the limit and cursor parameters. An empty value counts as absent.
 func parsePage(c *gin.Context) (model.Page, error) {
+	// Gin drops a parameter that it cannot decode, which would turn a broken cursor into the first page.
+	query, err := url.ParseQuery(c.Request.URL.RawQuery)
+	if err != nil {
+		return model.Page{}, model.NewFieldError("query", "value")
+	}
 	page := model.Page{Limit: int(pageLimitSchema.Default.(float64))}
-	if text := c.Query("limit"); text != "" {
+	if text := query.Get("limit"); text != "" {
 		limit, err := strconv.Atoi(text)
 		if err != nil {
 			return model.Page{}, model.NewFieldError("limit", "value")
@@ -41,7 +47,7 @@ func parsePage(c *gin.Context) (model.Page, error) {
 		}
 		page.Limit = limit
 	}
-	if text := c.Query("cursor"); text != "" {
+	if text := query.Get("cursor"); text != "" {
 		cursor, err := model.ParseCursor(text)
 		if err != nil {
 			return model.Page{}, err

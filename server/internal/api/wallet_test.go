@@ -88,10 +88,10 @@ func TestRemovingAnEndedPassOnlyHidesIt(t *testing.T) {
 	assert.Equal(t, []model.Pickup{pickup}, listPickups(t, s.Delegate.Client, "/pickups"))
 }
 
-func TestUpdatedAtAdvancesWithEveryChangeEvenWhenTheClockDoesNot(t *testing.T) {
+func TestUpdatedAtAdvancesWithEveryChange(t *testing.T) {
 	s := startParallelScenario(t)
 	otherPass := s.CreateActivePass(t, model.PassTypeRed)
-	issued := s.IssuePass(t, model.PassTypeBlue)
+	issued := s.IssuePass(t, model.PassTypeBlue, setEndAfter(time.Hour))
 	previous := issued.Pass
 
 	for _, change := range []struct {
@@ -110,6 +110,7 @@ func TestUpdatedAtAdvancesWithEveryChangeEvenWhenTheClockDoesNot(t *testing.T) {
 			s.Admin.Patch(t, "/staff/families/"+s.Family.ID.String(), object{"parentDisplayName": "Shahs"})
 		}},
 		{"school update", func() { updateSchool(t, s, object{"regularHoursEnd": "17:00"}) }},
+		{"expiry", func() { s.Clock.Advance(2 * time.Hour) }},
 		{"revocation", func() { s.Parent.RevokePass(t, previous.ID) }},
 	} {
 		change.apply()

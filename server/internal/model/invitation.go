@@ -63,8 +63,8 @@ func (r *InvitationRecord) ApplyExpiry(now time.Time) {
 	if r.State == InvitationStatePending && !now.Before(r.ExpiresAt) {
 		r.State = InvitationStateExpired
 	}
-	if r.State == InvitationStateExpired && r.Pass.State == PassStatePending {
-		r.Pass.State = PassStateExpired
+	if r.Pass.State == PassStatePending {
+		r.Pass.ApplyExpiry(&r.ExpiresAt, now)
 	}
 }
 

@@ -20,6 +20,15 @@ func (s PassState) ApplyExpiry(expiresAt *time.Time, now time.Time) PassState {
 	return s
 }
 
+// ApplyExpiry is PassState.ApplyExpiry for a whole pass. Expiry is a change, so UpdatedAt advances.
+func (p *Pass) ApplyExpiry(expiresAt *time.Time, now time.Time) {
+	if p.State.ApplyExpiry(expiresAt, now) == p.State {
+		return
+	}
+	p.State = PassStateExpired
+	p.UpdatedAt = p.UpdatedAt.Add(max(expiresAt.Sub(p.UpdatedAt), time.Millisecond))
+}
+
 // IsImposed reports whether someone other than the delegate revoked the pass.
 func (r RevocationReason) IsImposed() bool {
 	return r == RevocationReasonParent || r == RevocationReasonSchool

@@ -13,7 +13,7 @@ import (
 	"hometime/server/internal/propertytest"
 )
 
-const quarterHour = 15 * time.Minute
+const quarterDuration = 15 * time.Minute
 
 var timezones = rapid.SampledFrom([]string{
 	"UTC", "America/Chicago", "America/St_Johns", "America/Santiago", "Europe/Madrid",
@@ -23,7 +23,7 @@ var timezones = rapid.SampledFrom([]string{
 // drawInstant returns a multiple of 15 minutes between 2025 and 2036.
 func drawInstant(t *rapid.T) time.Time {
 	quarterCount := rapid.IntRange(0, 400_000).Draw(t, "quarterCount")
-	return time.Date(2025, time.January, 1, 0, 0, 0, 0, time.UTC).Add(time.Duration(quarterCount) * quarterHour)
+	return time.Date(2025, time.January, 1, 0, 0, 0, 0, time.UTC).Add(time.Duration(quarterCount) * quarterDuration)
 }
 
 // drawSchool keeps the hours between 04:00 and 22:00, clear of every daylight saving transition.
@@ -45,7 +45,7 @@ func TestRegularHoursOfAnyWeekAddUpToTheSchedule(t *testing.T) {
 		weekStart := school.ComputeStartOfDay(drawInstant(t))
 
 		regularQuarterCount := 0
-		for instant := weekStart; instant.Before(weekStart.AddDate(0, 0, 7)); instant = instant.Add(quarterHour) {
+		for instant := weekStart; instant.Before(weekStart.AddDate(0, 0, 7)); instant = instant.Add(quarterDuration) {
 			if !school.IsOffHours(instant.UTC()) {
 				regularQuarterCount++
 			}

@@ -10,6 +10,7 @@ import (
 	"testing"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"hometime/server/internal/store"
@@ -31,21 +32,34 @@ func buildDatabaseURL(t testing.TB, databaseName string) string {
 	return databaseURL.String()
 }
 
-// CreateEmptyDatabase creates a database that is dropped when the test ends, and returns its URL.
+func createNamedDatabase(t testing.TB) (name string) {
+	t.Helper()
+	name = "hometime_test_" + strings.ToLower(rand.Text())
+	require.NoError(t, ExecuteSQL(buildDatabaseURL(t, "postgres"), "CREATE DATABASE "+name),
+		"the tests need PostgreSQL; set DATABASE_URL to its address")
+	return name
+}
+
+func dropDatabase(t testing.TB, name string) {
+	t.Helper()
+	assert.NoError(t, ExecuteSQL(buildDatabaseURL(t, "postgres"), "DROP DATABASE "+name+" WITH (FORCE)"))
+}
+
+// CreateEmptyDatabase creates a database without tables that is dropped when the test ends, and
+// returns its URL.
 func CreateEmptyDatabase(t testing.TB) string {
 	t.Helper()
-	name := "hometime_test_" + strings.ToLower(rand.Text())
-	maintenanceURL := buildDatabaseURL(t, "postgres")
-	require.NoError(t, ExecuteSQL(maintenanceURL, "CREATE DATABASE "+name),
-		"the tests need PostgreSQL; set DATABASE_URL to its address")
-	t.Cleanup(func() { require.NoError(t, ExecuteSQL(maintenanceURL, "DROP DATABASE "+name+" WITH (FORCE)")) })
+	name := createNamedDatabase(t)
+	t.Cleanup(func() { dropDatabase(t, name) })
 	return buildDatabaseURL(t, name)
 }
 
-// CreateDatabase is CreateEmptyDatabase with the migrations applied. It also returns an open store.
+// CreateDatabase returns the URL of a migrated database without rows, which no other test uses until
+// this one ends, and an open store.
 func CreateDatabase(t testing.TB) (databaseURL string, database *store.Store) {
 	t.Helper()
-	databaseURL = CreateEmptyDatabase(t)
+	databaseURL = buildDatabaseURL(t, sharedDatabases.leaseDatabase(t))
+	require.NoError(t, ExecuteSQL(databaseURL, truncateTablesSQL))
 	database = OpenStore(t, databaseURL)
 	require.NoError(t, database.Migrate(t.Context()))
 	return databaseURL, database

@@ -22,8 +22,7 @@ type Delegate struct {
 // UploadSelfie sets or retakes the selfie.
 func (d *Delegate) UploadSelfie(t testing.TB) model.Delegate {
 	t.Helper()
-	form, contentType := BuildSelfieForm(t, EncodeJPEG(t, 16, 16))
-	return Decode[model.Delegate](t, d.WithHeader("Content-Type", contentType).Put(t, "/me/selfie", form), http.StatusOK)
+	return Decode[model.Delegate](t, d.PutSelfie(t, EncodeJPEG(t, 16, 16)), http.StatusOK)
 }
 
 // AcceptInvitation accepts an invitation and returns the active pass.

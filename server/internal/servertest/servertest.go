@@ -4,11 +4,17 @@ package servertest
 
 import (
 	"fmt"
+	"log/slog"
 	"sync"
 	"sync/atomic"
 )
 
 var phoneCount atomic.Int64
+
+// init hides the access log, which would bury the output of a failed test.
+func init() {
+	slog.SetLogLoggerLevel(slog.LevelWarn)
+}
 
 // GeneratePhone returns a valid E.164 number that no other test of this process has.
 func GeneratePhone() string {

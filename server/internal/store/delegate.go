@@ -69,8 +69,8 @@ func (s *Store) DeleteDelegate(ctx context.Context, session model.Session, now t
 		if err != nil {
 			return err
 		}
-		// Clearing a unique column blocks the foreign key check of a running release, so it must
-		// come after the pass locks, for which that release would otherwise be awaited.
+		// Updating a unique column blocks the foreign key check of a running release. Before the pass
+		// locks, that would be a deadlock.
 		_, err = tx.Exec(ctx, `
 			UPDATE delegates
 			SET phone = NULL, display_name = '', selfie_id = NULL, selfie_captured_at = NULL, deleted_at = $2

@@ -49,7 +49,7 @@ func readPass(row pgx.CollectableRow, now time.Time, pass *model.Pass, extraTarg
 		&pass.Children,
 	}
 	err := row.Scan(slices.Concat(passTargets, listSchoolTargets(&pass.School), extraTargets)...)
-	pass.State = pass.State.ApplyExpiry(pass.ValidUntil, now)
+	pass.ApplyExpiry(pass.ValidUntil, now)
 	return err
 }
 
