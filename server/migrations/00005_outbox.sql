@@ -11,6 +11,7 @@ CREATE TABLE outbox (
     attempt_count   integer     NOT NULL DEFAULT 0,
     created_at      timestamptz NOT NULL DEFAULT now()
 );
+CREATE INDEX outbox_by_due_time ON outbox ((notification ->> 'channel'), next_attempt_at, id);
 
 -- +goose Down
 DROP TABLE outbox;

@@ -15,6 +15,10 @@ const (
 	// first retry delay, which doubles with each attempt.
 	OutboxLease         = 15 * time.Second
 	maxOutboxRetryDelay = 15 * time.Minute
+
+	// replanEachTime avoids a prepared statement, which would keep the sequential scan that suited an
+	// empty outbox after a burst has filled it.
+	replanEachTime = pgx.QueryExecModeCacheDescribe
 )
 
 // OutboxClaim assigns outbox rows to one task. It is the task's payload, so Redis holds only ids.
@@ -23,7 +27,7 @@ type OutboxClaim struct {
 	RowIDs []int64   `json:"rowIds"`
 }
 
-// ClaimOutboxRows leases up to maxRowCount due rows of channel, oldest first.
+// ClaimOutboxRows leases up to maxRowCount due rows of channel, new rows before retries.
 func (s *Store) ClaimOutboxRows(
 	ctx context.Context, channel model.NotificationChannel, maxRowCount int, now time.Time,
 ) (claim OutboxClaim, err error) {
@@ -32,8 +36,8 @@ func (s *Store) ClaimOutboxRows(
 		UPDATE outbox SET task_id = $1, next_attempt_at = $2
 		WHERE id = ANY(ARRAY(
 			SELECT id FROM outbox WHERE next_attempt_at <= $3 AND notification ->> 'channel' = $4
-			ORDER BY id LIMIT $5 FOR UPDATE SKIP LOCKED))
-		RETURNING id`, claim.TaskID, now.Add(OutboxLease), now, channel, maxRowCount)
+			ORDER BY next_attempt_at, id LIMIT $5 FOR UPDATE SKIP LOCKED))
+		RETURNING id`, replanEachTime, claim.TaskID, now.Add(OutboxLease), now, channel, maxRowCount)
 	return claim, err
 }
 
@@ -41,7 +45,7 @@ func (s *Store) ClaimOutboxRows(
 func (s *Store) ReleaseOutboxClaim(ctx context.Context, claim OutboxClaim) error {
 	_, err := s.pool.Exec(ctx, `
 		UPDATE outbox SET task_id = NULL, next_attempt_at = DEFAULT WHERE id = ANY($1) AND task_id = $2`,
-		claim.RowIDs, claim.TaskID)
+		replanEachTime, claim.RowIDs, claim.TaskID)
 	return err
 }
 
@@ -63,18 +67,21 @@ func (s *Store) StartDeliveries(ctx context.Context, claim OutboxClaim, now time
 		LEFT JOIN delegates d ON d.id = (o.notification ->> 'delegateId')::uuid
 		LEFT JOIN device_tokens t ON t.delegate_id = d.id
 		LEFT JOIN passes p ON p.id = (o.notification ->> 'passId')::uuid`,
-		claim.RowIDs, claim.TaskID, now, OutboxLease.Seconds(), maxOutboxRetryDelay.Seconds())
+		replanEachTime, claim.RowIDs, claim.TaskID, now, OutboxLease.Seconds(), maxOutboxRetryDelay.Seconds())
 }
 
 // FinishDeliveries deletes the outbox rows rowIDs, and the device tokens that a push service
 // reported as unregistered, unless the app has registered them again since startedAt.
 func (s *Store) FinishDeliveries(ctx context.Context, rowIDs []int64, unregisteredTokens []string, startedAt time.Time) error {
-	batch := &pgx.Batch{}
-	batch.Queue(`DELETE FROM outbox WHERE id = ANY($1)`, rowIDs)
 	if len(unregisteredTokens) > 0 {
-		batch.Queue(`DELETE FROM device_tokens WHERE token = ANY($1) AND updated_at <= $2`, unregisteredTokens, startedAt)
+		_, err := s.pool.Exec(ctx, `DELETE FROM device_tokens WHERE token = ANY($1) AND updated_at <= $2`,
+			unregisteredTokens, startedAt)
+		if err != nil {
+			return err
+		}
 	}
-	return s.pool.SendBatch(ctx, batch).Close()
+	_, err := s.pool.Exec(ctx, `DELETE FROM outbox WHERE id = ANY($1)`, replanEachTime, rowIDs)
+	return err
 }
 
 // CountOutboxRows returns the number of notifications that have not been delivered.

@@ -50,7 +50,7 @@ func TestTemporaryFailureRetriesOnlyTheFailedRowOfATask(t *testing.T) {
 	otherDeviceToken := f.Delegate.RegisterDevice(t, model.PlatformIOS)
 	f.insertPushRows(t, 1, 0)
 	f.startWorker(t)
-	f.waitUntilNoRows(t, "outbox WHERE id = 2")
+	f.waitUntilNoRows(t, "outbox WHERE notification ->> 'delegateId' = '"+f.Delegate.ID.String()+"'")
 
 	f.apns.RestoreDevice(f.deviceToken)
 	f.Clock.Advance(store.OutboxLease)
@@ -69,7 +69,7 @@ func TestRetriesEndWithThe100thAttempt(t *testing.T) {
 
 	f.startWorker(t)
 
-	f.waitUntilNoRows(t, "outbox WHERE id = 2")
+	f.waitUntilNoRows(t, "outbox WHERE attempt_count <> 99")
 	assert.Equal(t, []int{99}, servertest.QueryColumn[int](t, f.Config.DatabaseURL, `SELECT attempt_count FROM outbox`))
 }
 
