@@ -1,6 +1,8 @@
 package servertest
 
 import (
+	"crypto/rand"
+	"crypto/tls"
 	"io"
 	"mime/quotedprintable"
 	"net"
@@ -10,6 +12,7 @@ import (
 	"sync/atomic"
 	"testing"
 
+	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
 
@@ -22,20 +25,36 @@ var signInCodePattern = regexp.MustCompile(`\b\d{6}\b`)
 
 // SMTPSink is an SMTP server that records each SMS by recipient.
 type SMTPSink struct {
-	port          int
+	settings      config.SMTP
 	texts         inbox[string]
 	rejectionCode atomic.Int64
 }
 
-// StartSMTPSink listens on a free loopback port until the test ends.
+// StartSMTPSink listens on a free loopback port, without TLS, until the test ends.
 func StartSMTPSink(t testing.TB) *SMTPSink {
 	t.Helper()
-	listener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
+	return StartSMTPSinkWithTLS(t, config.SMTPTLSNone, nil)
+}
+
+// StartSMTPSinkWithTLS is StartSMTPSink for a value of SMTP_TLS. With TLS, it requires a password.
+func StartSMTPSinkWithTLS(t testing.TB, tlsMode string, tlsConfig *tls.Config) *SMTPSink {
+	t.Helper()
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	sink := &SMTPSink{port: listener.Addr().(*net.TCPAddr).Port}
+	sink := &SMTPSink{settings: config.SMTP{
+		Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, TLS: tlsMode,
+		From: "hometime@example.com", RecipientTemplate: "{e164}" + smsGatewayDomain,
+	}}
+	if tlsMode != config.SMTPTLSNone {
+		sink.settings.Username, sink.settings.Password = "hometime", rand.Text()
+	}
+	if tlsMode == config.SMTPTLSImplicit {
+		listener = tls.NewListener(listener, tlsConfig)
+	}
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &smtpSession{sink: sink}, nil
 	}))
+	server.TLSConfig = tlsConfig
 	go func() { _ = server.Serve(listener) }()
 	t.Cleanup(func() { _ = listener.Close() })
 	return sink
@@ -43,10 +62,7 @@ func StartSMTPSink(t testing.TB) *SMTPSink {
 
 // Settings returns the configuration that sends SMS to the sink.
 func (s *SMTPSink) Settings() config.SMTP {
-	return config.SMTP{
-		Host: "127.0.0.1", Port: s.port, TLS: config.SMTPTLSNone,
-		From: "hometime@example.com", RecipientTemplate: "{e164}" + smsGatewayDomain,
-	}
+	return s.settings
 }
 
 // RejectRecipients answers each RCPT TO with replyCode. A replyCode of 0 accepts them again.
@@ -73,7 +89,23 @@ func (s *SMTPSink) ReadSignInCode(t testing.TB, phone string) string {
 
 type smtpSession struct {
 	sink      *SMTPSink
+	username  string
+	password  string
 	recipient string
+}
+
+func (s *smtpSession) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, username, password string) error {
+		s.username, s.password = username, password
+		return nil
+	}), nil
+}
+
+func (s *smtpSession) Mail(string, *smtp.MailOptions) error {
+	if s.username != s.sink.settings.Username || s.password != s.sink.settings.Password {
+		return smtp.ErrAuthRequired
+	}
+	return nil
 }
 
 func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
@@ -98,6 +130,6 @@ func (s *smtpSession) Data(reader io.Reader) error {
 	return nil
 }
 
-func (*smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
-func (*smtpSession) Reset()                               {}
-func (*smtpSession) Logout() error                        { return nil }
+func (*smtpSession) AuthMechanisms() []string { return []string{sasl.Plain} }
+func (*smtpSession) Reset()                   {}
+func (*smtpSession) Logout() error            { return nil }
