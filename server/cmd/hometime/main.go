@@ -42,7 +42,7 @@ func main() {
 
 func runCommand(ctx context.Context, arguments []string, environment map[string]string, output io.Writer) error {
 	if len(arguments) == 0 {
-		return errors.New(usage)
+		return fmt.Errorf("missing command\n%s", usage)
 	}
 	switch command, flags := arguments[0], arguments[1:]; {
 	case command == "migrate" && len(flags) == 0:

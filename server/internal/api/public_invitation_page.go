@@ -25,8 +25,7 @@ var (
 	//go:embed public/fonts/dm-sans-latin-400-normal.woff2
 	bodyFont []byte
 
-	invitationTemplate = template.Must(template.New("invitation").Parse(invitationHTML))
-	//nolint:gosec // The stylesheet consists of embedded files only.
+	invitationTemplate   = template.Must(template.New("invitation").Parse(invitationHTML))
 	invitationStylesheet = template.CSS(
 		buildFontFace("Sora", "700", headingFont) + buildFontFace("DM Sans", "400", bodyFont) + invitationCSS)
 )

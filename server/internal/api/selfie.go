@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 	"io/fs"
+	"log/slog"
 	"mime/multipart"
 	"net/http"
 	"time"
@@ -34,7 +35,7 @@ func (h *handlers) replaceSelfie(c *gin.Context) (model.Delegate, error) {
 	if err := parseSelfieForm(c); err != nil {
 		return model.Delegate{}, err
 	}
-	defer c.Request.MultipartForm.RemoveAll()
+	defer removeFormFiles(c)
 	upload, err := openSelfieFile(c)
 	if err != nil {
 		return model.Delegate{}, err
@@ -74,6 +75,13 @@ func parseSelfieForm(c *gin.Context) error {
 		return model.NewFieldError("selfie", "value")
 	}
 	return err
+}
+
+// removeFormFiles is needed because net/http cleans up only its own copy of the request.
+func removeFormFiles(c *gin.Context) {
+	if err := c.Request.MultipartForm.RemoveAll(); err != nil {
+		slog.ErrorContext(c.Request.Context(), "removing temporary upload files failed", "error", err)
+	}
 }
 
 func openSelfieFile(c *gin.Context) (multipart.File, error) {

@@ -72,7 +72,7 @@ type Apps struct {
 
 // Load parses and validates environment. The error names each missing or invalid variable.
 func Load(environment map[string]string) (Config, error) {
-	config, err := parseEnvironment[Config](environment)
+	config, err := parseEnvironment(environment)
 	if err != nil {
 		return Config{}, err
 	}
@@ -113,8 +113,8 @@ func (c *Config) normalize() {
 	}
 }
 
-func parseEnvironment[T any](environment map[string]string) (T, error) {
-	parsed, err := env.ParseAsWithOptions[T](env.Options{Environment: environment})
+func parseEnvironment(environment map[string]string) (Config, error) {
+	parsed, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	aggregateError, isAggregate := errors.AsType[env.AggregateError](err)
 	if !isAggregate {
 		return parsed, err
@@ -122,7 +122,7 @@ func parseEnvironment[T any](environment map[string]string) (T, error) {
 	for index, fieldError := range aggregateError.Errors {
 		// An env.ParseError names the struct field, which an operator does not know.
 		if parseError, isParseError := errors.AsType[env.ParseError](fieldError); isParseError {
-			variable := findVariableName(reflect.TypeFor[T](), parseError.Name)
+			variable := findVariableName(reflect.TypeFor[Config](), parseError.Name)
 			aggregateError.Errors[index] = fmt.Errorf("%s is invalid: %w", variable, parseError.Err)
 		}
 	}

@@ -13,7 +13,7 @@ import (
 	"github.com/redis/go-redis/v9"
 )
 
-const minJWTSecretBytes = 32
+const minJWTSecretByteCount = 32
 
 var (
 	recipientPlaceholderPattern = regexp.MustCompile(`\{(digits|e164|national)\}`)
@@ -28,7 +28,7 @@ func (c *Config) validate() error {
 	return errors.Join(
 		databaseError,
 		checkRule(redisError == nil, "REDIS_URL must be a URL such as redis://localhost:6379/0"),
-		checkRule(len(c.JWTSecret) >= minJWTSecretBytes, "JWT_SECRET must be at least 32 bytes long"),
+		checkRule(len(c.JWTSecret) >= minJWTSecretByteCount, "JWT_SECRET must be at least 32 bytes long"),
 		checkRule(isHTTPURL(c.PublicURL), "PUBLIC_URL must be an http or https URL"),
 		checkRule(isListenAddress(c.HTTPAddress), "HTTP_ADDR must be an address such as :8080"),
 		checkRule(c.MetricsAddress == "" || isListenAddress(c.MetricsAddress),

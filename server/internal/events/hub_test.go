@@ -151,7 +151,7 @@ func TestSlowClientIsClosedWithoutBlockingDispatch(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		hub, client := connectReadyClient(t)
 
-		for range 2 * maxQueuedMessages {
+		for range 2 * maxQueuedMessageCount {
 			hub.dispatchEvent(model.NewInvitationCreatedEvent(subscriber.DelegateID))
 		}
 

@@ -9,9 +9,9 @@ import (
 )
 
 const (
-	maxQueuedMessages = 256
-	writeTimeout      = 5 * time.Second
-	closeTimeout      = time.Second
+	maxQueuedMessageCount = 256
+	writeTimeout          = 5 * time.Second
+	closeTimeout          = time.Second
 	// pingInterval is shorter than the 60 s idle timeout of common reverse proxies.
 	pingInterval = 25 * time.Second
 	pongTimeout  = 60 * time.Second
@@ -28,7 +28,7 @@ type socket struct {
 func newSocket(connection *websocket.Conn) *socket {
 	return &socket{
 		connection: connection,
-		messages:   make(chan *model.EventMessage, maxQueuedMessages),
+		messages:   make(chan *model.EventMessage, maxQueuedMessageCount),
 		closeCodes: make(chan int, 1),
 		readerDone: make(chan struct{}),
 	}

@@ -17,11 +17,11 @@ import (
 )
 
 const (
-	requestTimeout   = 10 * time.Second
-	maxResponseBytes = 16 << 10
-	// maxBodyRunes keeps a payload under the 4,096 bytes that both services accept: JSON needs up to
+	requestTimeout       = 10 * time.Second
+	maxResponseByteCount = 16 << 10
+	// maxBodyRuneCount keeps a payload under the 4,096 bytes that both services accept: JSON needs up to
 	// 6 bytes a rune, and an FCM payload holds the body twice.
-	maxBodyRunes = 256
+	maxBodyRuneCount = 256
 )
 
 var (
@@ -99,7 +99,7 @@ func postJSON(ctx context.Context, client *http.Client, endpoint string, header 
 		return response{}, redactURL(err)
 	}
 	defer httpResponse.Body.Close()
-	responseBody, err := io.ReadAll(io.LimitReader(httpResponse.Body, maxResponseBytes))
+	responseBody, err := io.ReadAll(io.LimitReader(httpResponse.Body, maxResponseByteCount))
 	return response{statusCode: httpResponse.StatusCode, body: responseBody}, err
 }
 
@@ -121,8 +121,8 @@ func classifyFailure(service string, statusCode int, reason string) error {
 }
 
 func truncateBody(body string) string {
-	if runes := []rune(body); len(runes) > maxBodyRunes {
-		return string(runes[:maxBodyRunes-1]) + "…"
+	if runes := []rune(body); len(runes) > maxBodyRuneCount {
+		return string(runes[:maxBodyRuneCount-1]) + "…"
 	}
 	return body
 }

@@ -77,7 +77,7 @@ func (s *APNsServer) receivePush(request *http.Request) *pushFailure {
 		return &pushFailure{http.StatusBadRequest, "InvalidPushType"}
 	case len(collapseID) > 64:
 		return &pushFailure{http.StatusBadRequest, "BadCollapseId"}
-	case len(body) > maxPushPayloadBytes:
+	case len(body) > maxPushPayloadByteCount:
 		return &pushFailure{http.StatusRequestEntityTooLarge, "PayloadTooLarge"}
 	case readError != nil || json.Unmarshal(body, &payload) != nil || payload.APS.Alert.Body == "":
 		return &pushFailure{http.StatusBadRequest, "PayloadEmpty"}

@@ -106,7 +106,7 @@ func (s *FCMServer) receivePush(request *http.Request) *pushFailure {
 	}
 	invalidArgument := &pushFailure{http.StatusBadRequest, "INVALID_ARGUMENT"}
 	body, err := io.ReadAll(request.Body)
-	if err != nil || len(body) > maxPushPayloadBytes || request.Header.Get("Content-Type") != "application/json" {
+	if err != nil || len(body) > maxPushPayloadByteCount || request.Header.Get("Content-Type") != "application/json" {
 		return invalidArgument
 	}
 	var payload struct{ Message fcmMessage }

@@ -17,7 +17,7 @@ import (
 	"hometime/server/internal/model"
 )
 
-const maxPushPayloadBytes = 4096
+const maxPushPayloadByteCount = 4096
 
 // Push is a notification that an APNsServer or an FCMServer accepted.
 type Push struct {
