@@ -1,7 +1,7 @@
 const execa = require("execa");
 const { ROOT_DIRECTORY } = require("./paths");
 
-// With these the CLI needs no Expo account, reports nothing and downloads nothing.
+// With these the CLI needs no Expo account, sends no telemetry and installs no debugger app.
 const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
 
 /** Runs `expo <args>` in the repository root, attached to the terminal. */

@@ -1,3 +1,4 @@
+const QRCode = require("qrcode");
 const { DELEGATE, SCHOOLS } = require("../demo/demoData");
 
 function formatLogin({ phone, name }, role) {
@@ -12,11 +13,12 @@ function formatSchoolLogins(school) {
   ].join("\n");
 }
 
-function formatSummary({ apiUrl, previewUrl, logPath }) {
+async function formatSummary({ apiUrl, previewUrl, expoGoUrl, logPath }) {
   return `
+${await QRCode.toString(expoGoUrl, { type: "terminal", small: true })}
 Hometime
   Browser preview  ${previewUrl}
-  Phone            scan the QR code below with Expo Go
+  Expo Go          ${expoGoUrl}, or scan the QR code above
   API              ${apiUrl}
   Server log       ${logPath}
 

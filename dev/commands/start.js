@@ -1,4 +1,3 @@
-const { once } = require("node:events");
 const path = require("node:path");
 const { program } = require("commander");
 const { runExpo } = require("../../scripts/runExpo");
@@ -14,6 +13,11 @@ const { assertPortFree, getLanAddress, parsePort } = require("./network");
 
 const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
 
+/** The listeners stay registered, because npm forwards the terminal's signal a second time. */
+function waitForStopSignal() {
+  return new Promise((resolve) => STOP_SIGNALS.forEach((signal) => process.on(signal, resolve)));
+}
+
 async function rejectOnServerExit({ exitPromise, logPath }) {
   const exitCode = await exitPromise;
   if (exitCode !== 0) throw new Error(`The server exited unexpectedly. Its log is ${logPath}`);
@@ -26,7 +30,9 @@ async function startDevelopment({ host, apiPort, expoPort }) {
 
   const apiUrl = `http://${host}:${apiPort}`;
   const previewUrl = `http://localhost:${expoPort}`;
-  const stopSignal = Promise.race(STOP_SIGNALS.map((signal) => once(process, signal)));
+  const expoGoUrl = `exp://${host}:${expoPort}`;
+  const isLoopbackOnly = host === "localhost";
+  const stopSignal = waitForStopSignal();
 
   console.log("Building and starting the server...");
   const backend = await startBackend({
@@ -34,7 +40,7 @@ async function startDevelopment({ host, apiPort, expoPort }) {
     dataDirectory: DATA_DIRECTORY,
     port: apiPort,
     environment: {
-      HTTP_ADDR: `${host === "localhost" ? "127.0.0.1" : ""}:${apiPort}`,
+      HTTP_ADDR: isLoopbackOnly ? `127.0.0.1:${apiPort}` : `:${apiPort}`,
       PUBLIC_URL: apiUrl,
       CORS_ORIGINS: ["localhost", "127.0.0.1", host]
         .map((name) => `http://${name}:${expoPort}`)
@@ -47,15 +53,14 @@ async function startDevelopment({ host, apiPort, expoPort }) {
   try {
     writeState("addresses", { ...backend.addresses, previewUrl });
     await seedDemo(connectDemo(connectBackend(backend.addresses), tokenFile));
-    console.log(
-      formatSummary({ apiUrl, previewUrl, logPath: path.relative(".", backend.logPath) }),
-    );
+    const logPath = path.relative(".", backend.logPath);
+    console.log(await formatSummary({ apiUrl, previewUrl, expoGoUrl, logPath }));
 
-    expoProcess = runExpo(["start", "dev", "--go", `--port=${expoPort}`], {
+    const hostFlag = isLoopbackOnly ? "--localhost" : "--lan";
+    expoProcess = runExpo(["start", "dev", "--go", hostFlag, `--port=${expoPort}`], {
       HOMETIME_API_URL: apiUrl,
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
     });
-    // In a terminal, Expo reads Ctrl-C as a key press and exits; no signal arrives here.
     await Promise.race([stopSignal, expoProcess, rejectOnServerExit(backend)]);
   } finally {
     expoProcess?.kill();
