@@ -33,8 +33,16 @@ type Store struct {
 	pool *pgxpool.Pool
 }
 
+// Option adjusts the connection pool.
+type Option func(*pgxpool.Config)
+
+// WithQueryTracer reports every statement to tracer, and batches too if it is a pgx.BatchTracer.
+func WithQueryTracer(tracer pgx.QueryTracer) Option {
+	return func(poolConfig *pgxpool.Config) { poolConfig.ConnConfig.Tracer = tracer }
+}
+
 // Open creates a pool of at most maxConnectionCount connections. It connects on first use.
-func Open(ctx context.Context, databaseURL string, maxConnectionCount int32) (*Store, error) {
+func Open(ctx context.Context, databaseURL string, maxConnectionCount int32, options ...Option) (*Store, error) {
 	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
@@ -42,6 +50,9 @@ func Open(ctx context.Context, databaseURL string, maxConnectionCount int32) (*S
 	poolConfig.MaxConns = maxConnectionCount
 	poolConfig.ConnConfig.ConnectTimeout = connectTimeout
 	poolConfig.AfterConnect = registerUTCTimestamps
+	for _, applyOption := range options {
+		applyOption(poolConfig)
+	}
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
