@@ -68,6 +68,8 @@ func parseSelfieForm(c *gin.Context) error {
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBodyByteCount)
 	err = c.Request.ParseMultipartForm(maxFormMemory)
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		// Otherwise net/http reads more of the body before it responds.
+		c.Header("Connection", "close")
 		return newSelfieTooLargeError()
 	}
 	// A PathError comes from the temporary file, and is a server failure.

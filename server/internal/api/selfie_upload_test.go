@@ -1,9 +1,13 @@
 package api_test
 
 import (
+	"bufio"
 	"bytes"
+	"fmt"
+	"net"
 	"net/http"
 	"os"
+	"strings"
 	"testing"
 	"time"
 
@@ -55,6 +59,31 @@ func TestSelfieIsLimitedTo10MB(t *testing.T) {
 
 	delegate.PutSelfie(t, paddedJPEG[:10<<20]).RequireStatus(t, http.StatusOK)
 	delegate.PutSelfie(t, paddedJPEG).RequireError(t, http.StatusRequestEntityTooLarge, model.ErrorCodePayloadTooLarge)
+}
+
+func TestSelfieOversizedBodyIsRefusedBeforeItEnds(t *testing.T) {
+	t.Parallel()
+	delegate := servertest.StartServer(t).CreateDelegate(t)
+	form, contentType := servertest.BuildSelfieForm(t, make([]byte, 11<<20))
+	const sentByteCount = 10<<20 + 100<<10
+
+	for _, lengthHeaderAndPartialBody := range []string{
+		fmt.Sprintf("Content-Length: %d\r\n\r\n", len(form)),
+		fmt.Sprintf("Transfer-Encoding: chunked\r\n\r\n%x\r\n%s", len(form), form[:sentByteCount]),
+	} {
+		connection, err := net.Dial("tcp", strings.TrimPrefix(delegate.URL, "http://"))
+		require.NoError(t, err)
+		t.Cleanup(func() { _ = connection.Close() })
+		require.NoError(t, connection.SetDeadline(time.Now().Add(servertest.WaitTimeout)))
+		_, err = fmt.Fprintf(connection, "PUT /me/selfie HTTP/1.1\r\nHost: test\r\nAuthorization: Bearer %s\r\nContent-Type: %s\r\n%s",
+			delegate.Token, contentType, lengthHeaderAndPartialBody)
+		require.NoError(t, err)
+
+		statusLine, err := bufio.NewReader(connection).ReadString('\n')
+
+		require.NoError(t, err)
+		assert.Contains(t, statusLine, " 413 ")
+	}
 }
 
 func TestSelfieIsLimitedTo10UploadsADay(t *testing.T) {
