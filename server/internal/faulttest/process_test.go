@@ -2,6 +2,7 @@ package faulttest
 
 import (
 	"context"
+	"io/fs"
 	"log"
 	"net/http"
 	"os"
@@ -9,6 +10,7 @@ import (
 	"path/filepath"
 	"regexp"
 	"strconv"
+	"sync"
 	"syscall"
 	"testing"
 
@@ -34,6 +36,12 @@ func TestMain(m *testing.M) {
 	m.Run()
 }
 
+// trackModuleFiles invalidates the cached result of "go test" when a source file of the binary
+// changes. The cache tracks the directories that a test reads, and not those of a subprocess.
+var trackModuleFiles = sync.OnceValue(func() error {
+	return filepath.WalkDir("../..", func(_ string, _ fs.DirEntry, err error) error { return err })
+})
+
 // serverProcess is one run of "hometime serve". It is killed when the test ends.
 type serverProcess struct {
 	command *exec.Cmd
@@ -42,6 +50,7 @@ type serverProcess struct {
 
 func startServerProcess(t *testing.T, environment []string) *serverProcess {
 	t.Helper()
+	require.NoError(t, trackModuleFiles())
 	logFile, err := os.CreateTemp(t.TempDir(), "log")
 	require.NoError(t, err)
 	defer logFile.Close()
