@@ -687,7 +687,7 @@ paths:
               schema: { $ref: "#/components/schemas/Error" }
         "409":
           description: |
-            `scanAlreadyRecorded`: the scan has a pickup with the other `identityCheck`.
+            `scanAlreadyRecorded`: the included `pickup` has the other `identityCheck`.
           content:
             application/json:
               schema: { $ref: "#/components/schemas/Error" }
@@ -1221,6 +1221,11 @@ components:
       description: One line of text in any script, which may be empty.
       maxLength: 100
       pattern: '^[^\x00-\x1F\x7F]*$'
+    LastInitial:
+      type: string
+      description: May be empty. A trailing period is removed, so clients add their own.
+      maxLength: 100
+      pattern: '^[^\x00-\x1F\x7F]*$'
     Phone:
       type: string
       description: A number with its country code. Responses hold it in E.164 form.
@@ -1365,7 +1370,7 @@ components:
       properties:
         id: { type: string, format: uuid }
         firstName: { $ref: "#/components/schemas/Name" }
-        lastInitial: { $ref: "#/components/schemas/Label" }
+        lastInitial: { $ref: "#/components/schemas/LastInitial" }
         classLabel: { $ref: "#/components/schemas/Label" }
     ChildRequest:
       type: object
@@ -1373,14 +1378,14 @@ components:
       required: [firstName, lastInitial, classLabel]
       properties:
         firstName: { $ref: "#/components/schemas/Name" }
-        lastInitial: { $ref: "#/components/schemas/Label" }
+        lastInitial: { $ref: "#/components/schemas/LastInitial" }
         classLabel: { $ref: "#/components/schemas/Label" }
     ChildUpdate:
       type: object
       additionalProperties: false
       properties:
         firstName: { $ref: "#/components/schemas/Name" }
-        lastInitial: { $ref: "#/components/schemas/Label" }
+        lastInitial: { $ref: "#/components/schemas/LastInitial" }
         classLabel: { $ref: "#/components/schemas/Label" }
     Parent:
       type: object

@@ -11,6 +11,7 @@ func (h *handlers) createChild(c *gin.Context) (model.Child, error) {
 	if err != nil {
 		return model.Child{}, err
 	}
+	request.LastInitial = model.TrimInitial(request.LastInitial)
 	return h.Store.CreateChild(c.Request.Context(), getSession(c).SchoolID, getResourceID(c), request, getRequestTime(c))
 }
 
@@ -18,6 +19,9 @@ func (h *handlers) updateChild(c *gin.Context) (model.Child, error) {
 	update, err := decodeBody[model.ChildUpdate](c)
 	if err != nil {
 		return model.Child{}, err
+	}
+	if update.LastInitial != nil {
+		*update.LastInitial = model.TrimInitial(*update.LastInitial)
 	}
 	return h.Store.UpdateChild(c.Request.Context(), getSession(c).SchoolID, getResourceID(c), update, getRequestTime(c))
 }

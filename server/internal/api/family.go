@@ -26,6 +26,9 @@ func (h *handlers) createFamily(c *gin.Context) (model.Family, error) {
 	if err := normalizeParentPhones(request.Parents); err != nil {
 		return model.Family{}, err
 	}
+	for index, child := range request.Children {
+		request.Children[index].LastInitial = model.TrimInitial(child.LastInitial)
+	}
 	return h.Store.CreateFamily(c.Request.Context(), getSession(c).SchoolID, request, getRequestTime(c))
 }
 

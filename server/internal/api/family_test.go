@@ -39,6 +39,22 @@ func TestFamilyIsRegisteredWithCleanNamesAndNumbers(t *testing.T) {
 	assert.Equal(t, []model.Family{actual}, listRoster(t, admin))
 }
 
+func TestEveryWriteRemovesThePeriodAfterALastInitial(t *testing.T) {
+	admin := startParallelServer(t).CreateSchool(t)
+	request := servertest.NewFamilyRequest()
+	request.Children[0].LastInitial = "T."
+
+	family := servertest.Decode[model.Family](t, admin.Post(t, "/staff/families", request), http.StatusCreated)
+	admin.Patch(t, "/staff/children/"+family.Children[1].ID.String(), object{"lastInitial": "G. L. "})
+	admin.Post(t, "/staff/families/"+family.ID.String()+"/children", model.ChildRequest{FirstName: "Ravi", LastInitial: "Ñ ."})
+
+	var actual []string
+	for _, child := range listRoster(t, admin)[0].Children {
+		actual = append(actual, child.LastInitial)
+	}
+	assert.Equal(t, []string{"T", "G. L", "S", "Ñ"}, actual)
+}
+
 func TestFamilyCannotListOneNumberTwice(t *testing.T) {
 	admin := startParallelServer(t).CreateSchool(t)
 	request := servertest.NewFamilyRequest()

@@ -15,3 +15,8 @@ func IsInvisible(character rune) bool {
 func TrimText(text string) string {
 	return strings.TrimFunc(text, IsInvisible)
 }
+
+// TrimInitial removes the period that people type after an initial, because clients add their own.
+func TrimInitial(initial string) string {
+	return strings.TrimRightFunc(initial, func(character rune) bool { return character == '.' || IsInvisible(character) })
+}
