@@ -4,7 +4,7 @@ import { Card } from "@/components/common/Card";
 import { FadeIn } from "@/components/common/FadeIn";
 import { TwoToneTitle } from "@/components/common/Headings";
 import { LabeledValue } from "@/components/common/LabeledValue";
-import { Banner } from "@/components/common/Notice";
+import { BringIdBanner } from "@/components/pass/BringIdBanner";
 import { ChildList } from "@/components/pass/ChildList";
 import { PassBand } from "@/components/pass/PassBand";
 import { useNowMs } from "@/features/clock/hooks/useNowMs";
@@ -35,12 +35,7 @@ export function InvitationDetails({ pass }) {
       </FadeIn>
       {pass.isSelfieUnverified && (
         <FadeIn index={2}>
-          <Banner
-            icon="user-check"
-            title={`${t("gate.bringId")}.`}
-            text={t("gate.bringIdReason")}
-            palette={tones.warning}
-          />
+          <BringIdBanner palette={tones.warning} />
         </FadeIn>
       )}
     </>

@@ -9,24 +9,26 @@ import { formatPhone } from "@/features/auth/phoneNumber";
 import { INVITATION_REFUSALS } from "@/features/invitations/invitationRefusals";
 import { useProfileStore } from "@/providers/appContext";
 
+function getRefusalTexts({ code, serverMessage }, phone, t) {
+  const body = t(INVITATION_REFUSALS[code].adviceKey, { phone: formatPhone(phone) });
+  // The server's message for notFound is the same for every kind of resource.
+  if (code === "notFound") return { title: t("accept.notFoundTitle"), body };
+  // Its message for invitationDeclined includes the advice.
+  if (code === "invitationDeclined") return { title: t("accept.declined"), body: serverMessage };
+  return { title: serverMessage, body };
+}
+
 export function InvitationRefusal({ error }) {
   const { t } = useTranslation();
   const phone = useProfileStore((state) => state.delegate?.phone ?? "");
-  const { icon, tone, adviceKey } = INVITATION_REFUSALS[error.code];
-  // The server's message for notFound is the same for every kind of resource.
-  const title = error.code === "notFound" ? t("accept.notFoundTitle") : error.serverMessage;
+  const { icon, tone } = INVITATION_REFUSALS[error.code];
 
   return (
     <Page
       header={<TopBar isModal />}
       footer={<Button label={t("common.goToWallet")} onPress={returnToWallet} />}
     >
-      <StatusMessage
-        icon={icon}
-        tone={tone}
-        title={title}
-        body={t(adviceKey, { phone: formatPhone(phone) })}
-      />
+      <StatusMessage icon={icon} tone={tone} {...getRefusalTexts(error, phone, t)} />
     </Page>
   );
 }

@@ -11,6 +11,7 @@ const VARIANTS = {
   primary: { background: "brand", foreground: "onBrand" },
   secondary: { background: "surfaceMuted", foreground: "textPrimary" },
   danger: { background: "danger", foreground: "onDanger" },
+  disabled: { background: "surfaceMuted", foreground: "textDisabled" },
 };
 
 /** With `passStyle`, it is drawn for that pass's gradient instead of as a `variant`. */
@@ -25,15 +26,16 @@ export function Button({
   style,
 }) {
   const { colors } = useTheme();
-  const backgroundColor = passStyle?.overlay ?? colors[VARIANTS[variant].background];
-  const foreground = passStyle?.text ?? colors[VARIANTS[variant].foreground];
+  const colorNames = VARIANTS[isDisabled && !isBusy ? "disabled" : variant];
+  const backgroundColor = passStyle?.overlay ?? colors[colorNames.background];
+  const foreground = passStyle?.text ?? colors[colorNames.foreground];
 
   return (
     <Touchable
       aria-busy={Boolean(isBusy)}
       disabled={Boolean(isDisabled || isBusy)}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor }, isDisabled && styles.disabled, style]}
+      style={[styles.button, { backgroundColor }, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={foreground} />}
       {icon && !isBusy && <Icon name={icon} color={foreground} />}
@@ -55,5 +57,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingVertical: 10,
   },
-  disabled: { opacity: 0.45 },
 });

@@ -5,7 +5,7 @@ import { RADIUS } from "@/theme/layout";
 
 import { IconText } from "./IconText";
 
-export function Chip({ label, icon, tone = "neutral", style }) {
+export function Chip({ label, icon, tone = "neutral" }) {
   const { accent, tint, border } = useTheme().tones[tone];
 
   return (
@@ -14,7 +14,7 @@ export function Chip({ label, icon, tone = "neutral", style }) {
       text={label}
       variant="captionStrong"
       color={accent}
-      style={[styles.chip, { backgroundColor: tint, borderColor: border }, style]}
+      style={[styles.chip, { backgroundColor: tint, borderColor: border }]}
     />
   );
 }

@@ -7,11 +7,11 @@ import { Icon } from "./Icon";
 
 const SIZES = {
   small: { side: 44, borderRadius: RADIUS.tile, iconSize: 20 },
+  medium: { side: 60, borderRadius: RADIUS.card, iconSize: 28 },
   large: { side: 88, borderRadius: RADIUS.sheet, iconSize: 40 },
-  round: { side: 88, borderRadius: RADIUS.pill, iconSize: 42 },
 };
 
-export function IconTile({ icon, tone = "brand", size = "small" }) {
+export function IconTile({ icon, tone = "brand", size = "small", isRound }) {
   const { accent, tint, border } = useTheme().tones[tone];
   const { side, borderRadius, iconSize } = SIZES[size];
 
@@ -20,6 +20,7 @@ export function IconTile({ icon, tone = "brand", size = "small" }) {
       style={[
         styles.tile,
         { backgroundColor: tint, borderColor: border, borderRadius, height: side, width: side },
+        isRound && styles.round,
       ]}
     >
       <Icon name={icon} size={iconSize} color={accent} />
@@ -29,4 +30,5 @@ export function IconTile({ icon, tone = "brand", size = "small" }) {
 
 const styles = StyleSheet.create({
   tile: { alignItems: "center", borderWidth: 1, justifyContent: "center" },
+  round: { borderRadius: RADIUS.pill },
 });

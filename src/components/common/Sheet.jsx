@@ -19,13 +19,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "@/providers/ThemeProvider";
 import { MAX_CONTENT_WIDTH, MOTION, RADIUS, TOUCH_TARGET } from "@/theme/layout";
 
+import { BottomInset } from "./BottomInset";
+
 const DISMISS_DISTANCE = 80;
 const SLIDE_TIMING = { duration: MOTION.sheetMs, easing: Easing.out(Easing.cubic) };
 
 function SheetPanel({ isOpen, onClose, children }) {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
-  const { bottom } = useSafeAreaInsets();
   const offsetY = useSharedValue(height);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
@@ -44,7 +45,7 @@ function SheetPanel({ isOpen, onClose, children }) {
   return (
     <Animated.View
       onAccessibilityEscape={onClose}
-      style={[styles.panel, { backgroundColor: colors.surface, paddingBottom: bottom }, slideStyle]}
+      style={[styles.panel, { backgroundColor: colors.surface }, slideStyle]}
     >
       <View
         onStartShouldSetResponder={() => true}
@@ -57,6 +58,7 @@ function SheetPanel({ isOpen, onClose, children }) {
         <View style={[styles.handle, { backgroundColor: colors.inputBorder }]} />
       </View>
       {children}
+      <BottomInset />
     </Animated.View>
   );
 }

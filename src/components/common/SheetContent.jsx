@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
-
-import { GUTTER } from "@/theme/layout";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { ScrollWithFooter } from "./ScrollWithFooter";
 
 /** Pass `onClose` when no other button closes the sheet. */
 export function SheetHeader({ title, onClose }) {
@@ -20,25 +19,16 @@ export function SheetHeader({ title, onClose }) {
   );
 }
 
-/** The inside of a Sheet: scrolling content above buttons that always stay visible. */
+/** The inside of a Sheet. */
 export function SheetContent({ title, footer, onClose, children }) {
   return (
-    <>
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        {title && <SheetHeader title={title} onClose={onClose} />}
-        {children}
-      </ScrollView>
-      <View style={styles.footer}>{footer}</View>
-    </>
+    <ScrollWithFooter footer={footer}>
+      {title && <SheetHeader title={title} onClose={onClose} />}
+      {children}
+    </ScrollWithFooter>
   );
 }
 
 const styles = StyleSheet.create({
   header: { alignItems: "center", flexDirection: "row", gap: 12, justifyContent: "space-between" },
-  content: { gap: 14, paddingBottom: 6, paddingHorizontal: GUTTER },
-  footer: { gap: 10, paddingBottom: 14, paddingHorizontal: GUTTER, paddingTop: 10 },
 });

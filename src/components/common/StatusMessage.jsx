@@ -1,20 +1,27 @@
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 
 import { AppText } from "./AppText";
 import { IconTile } from "./IconTile";
 
 /** A centred, announced explanation of an empty, blocked or failed state. */
 export function StatusMessage({ icon, tone, title, body, isProminent, children }) {
+  const isCompact = useIsCompactHeight();
   useAnnouncement([title, body].filter(Boolean).join("\n"));
 
   return (
     <View style={styles.message}>
-      <IconTile icon={icon} tone={tone} size={isProminent ? "round" : "large"} />
+      <IconTile
+        icon={icon}
+        tone={tone}
+        size={isCompact ? "medium" : "large"}
+        isRound={isProminent}
+      />
       <AppText
         role="heading"
-        variant={isProminent ? "display" : "title"}
+        variant={isProminent && !isCompact ? "display" : "title"}
         align="center"
         style={styles.title}
       >
@@ -39,6 +46,6 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   title: { marginTop: 10, maxWidth: "100%" },
-  text: { maxWidth: "100%" },
+  text: { maxWidth: 312, width: "100%" },
   actions: { alignItems: "center", gap: 20, marginTop: 16, maxWidth: "100%" },
 });

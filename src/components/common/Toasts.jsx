@@ -14,6 +14,10 @@ export function showToast(text, icon = "check-circle") {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 function ToastMessage({ text, icon }) {
   const { colors } = useTheme();
 

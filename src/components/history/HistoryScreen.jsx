@@ -28,16 +28,9 @@ function HistoryNotice() {
   const { hasLoaded, refreshError } = usePickupStore((state) => state);
   const isOffline = useConnectionStore(selectIsOffline);
 
-  if (!hasLoaded || !(isOffline || refreshError)) return null;
-  return (
-    <View style={styles.notice}>
-      {isOffline ? (
-        <Notice tone="warning" icon="wifi-off" text={t("history.offline")} />
-      ) : (
-        <ErrorNotice error={refreshError} />
-      )}
-    </View>
-  );
+  if (!hasLoaded) return null;
+  if (isOffline) return <Notice tone="warning" icon="wifi-off" text={t("history.offline")} />;
+  return <ErrorNotice error={refreshError} />;
 }
 
 function HistoryPlaceholder() {
@@ -87,7 +80,6 @@ function HistoryList() {
       contentContainerStyle={TAB_LIST_STYLE}
       ListEmptyComponent={HistoryPlaceholder}
       ListFooterComponent={<NextPageStatus nextPage={nextPage} />}
-      ListHeaderComponent={HistoryNotice}
       onEndReached={() => nextCursor && !nextPage.error && nextPage.run()}
       refreshControl={<PullToRefresh onRefresh={refreshPickups} />}
       renderItem={({ item, index, section }) => (
@@ -106,7 +98,7 @@ export function HistoryScreen() {
 
   return (
     <LockGate isTab title={t("lock.historyTitle")}>
-      <TabPage title={t("history.title")}>
+      <TabPage title={t("history.title")} notice={<HistoryNotice />}>
         <HistoryList />
       </TabPage>
     </LockGate>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Chip } from "@/components/common/Chip";
 import { ListCell } from "@/components/common/ListCell";
+import { useTextFit } from "@/components/common/useTextFit";
 import { PassTile } from "@/components/pass/PassTile";
 import { formatChildNames } from "@/features/passes/childNames";
 import { PASS_TYPE_KEYS } from "@/features/passes/passText";
@@ -13,11 +14,12 @@ import { useDateFormatter } from "@/providers/LocaleProvider";
 export const PickupRow = memo(function PickupRow({ pickup, isFirst, isLast }) {
   const { t } = useTranslation();
   const { formatTime } = useDateFormatter();
+  const { hasRoomForRowIcons } = useTextFit();
 
   return (
     <ListCell isFirst={isFirst} isLast={isLast}>
       <View accessible style={styles.row}>
-        <PassTile type={pickup.passType} />
+        {hasRoomForRowIcons && <PassTile type={pickup.passType} />}
         <View style={styles.details}>
           <View style={styles.titleRow}>
             <AppText variant="heading" style={styles.names}>
@@ -34,15 +36,17 @@ export const PickupRow = memo(function PickupRow({ pickup, isFirst, isLast }) {
             {t(PASS_TYPE_KEYS[pickup.passType].label)}
           </AppText>
           {pickup.identityCheck !== "passed" && (
-            <Chip
-              tone="danger"
-              icon="user-x"
-              label={t("history.notReleased")}
-              style={styles.chip}
-            />
+            <View style={styles.flags}>
+              <Chip tone="danger" icon="user-x" label={t("pickupResult.refusedTitle")} />
+              <AppText variant="caption" color="danger">
+                {t("history.photoCheckFailed")}
+              </AppText>
+            </View>
           )}
           {pickup.flaggedOffHours && (
-            <Chip tone="warning" icon="flag" label={t("history.flagged")} style={styles.chip} />
+            <View style={styles.flags}>
+              <Chip tone="warning" icon="flag" label={t("history.flagged")} />
+            </View>
           )}
         </View>
       </View>
@@ -55,5 +59,5 @@ const styles = StyleSheet.create({
   details: { flex: 1 },
   titleRow: { alignItems: "baseline", columnGap: 10, flexDirection: "row", flexWrap: "wrap" },
   names: { flexBasis: 140, flexGrow: 1 },
-  chip: { alignSelf: "flex-start", marginTop: 6 },
+  flags: { alignItems: "center", flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 6 },
 });

@@ -8,6 +8,7 @@ import { Touchable } from "@/components/common/Touchable";
 import { usePendingLink } from "@/features/invitations/hooks/usePendingLink";
 import { usePushMessages } from "@/features/push/hooks/usePushMessages";
 import { useTheme } from "@/providers/ThemeProvider";
+import { MAX_BAR_FONT_SCALE } from "@/theme/typography";
 
 const TABS = {
   index: { icon: "credit-card", labelKey: "wallet.title" },
@@ -38,7 +39,13 @@ function BottomTabs({ state, navigation, insets }) {
             style={styles.tab}
           >
             <Icon name={TABS[route.name].icon} size={24} color={color} />
-            <AppText variant="captionStrong" color={color} adjustsFontSizeToFit numberOfLines={1}>
+            <AppText
+              variant="captionStrong"
+              color={color}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              numberOfLines={1}
+            >
               {t(TABS[route.name].labelKey)}
             </AppText>
           </Touchable>
@@ -64,5 +71,12 @@ export function TabNavigator() {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, flexDirection: "row" },
-  tab: { alignItems: "center", flex: 1, gap: 2, paddingBottom: 6, paddingTop: 10 },
+  tab: {
+    alignItems: "center",
+    flex: 1,
+    gap: 2,
+    paddingBottom: 6,
+    paddingHorizontal: 4,
+    paddingTop: 10,
+  },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { IconButton } from "@/components/common/IconButton";
 import { CONTENT_COLUMN, TOUCH_TARGET } from "@/theme/layout";
+import { MAX_BAR_FONT_SCALE } from "@/theme/typography";
 
 import { closeScreen } from "./navigation";
 
@@ -19,7 +20,13 @@ export function TopBar({ title, isModal, action, passStyle, onBack = closeScreen
         onPress={onBack}
       />
       {title && (
-        <AppText role="heading" variant="button" color={passStyle?.text} align="center">
+        <AppText
+          role="heading"
+          variant="button"
+          color={passStyle?.text}
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </AppText>
       )}

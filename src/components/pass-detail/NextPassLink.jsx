@@ -4,35 +4,32 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
 import { Touchable } from "@/components/common/Touchable";
-import { formatChildNames } from "@/features/passes/childNames";
-import { RADIUS } from "@/theme/layout";
+import { RADIUS, TOUCH_TARGET } from "@/theme/layout";
+
+import { summarizeChildren } from "./summarizeChildren";
 
 export function NextPassLink({ pass, passStyle, onPress }) {
   const { t } = useTranslation();
 
   return (
-    <Touchable onPress={onPress} style={[styles.link, { backgroundColor: passStyle.overlay }]}>
+    <Touchable onPress={onPress} style={styles.link}>
       <View style={styles.text}>
         <AppText variant="caption" color={passStyle.text}>
           {t("gate.alsoAtSchool")}
         </AppText>
-        <AppText variant="heading" color={passStyle.text}>
-          {formatChildNames(pass.children)}
+        <AppText variant="heading" color={passStyle.text} numberOfLines={1}>
+          {summarizeChildren(pass.children, t)}
         </AppText>
       </View>
-      <Icon name="arrow-right" color={passStyle.text} />
+      <View style={[styles.arrow, { backgroundColor: passStyle.text }]}>
+        <Icon name="arrow-right" color={passStyle.gradient[1]} />
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  link: {
-    alignItems: "center",
-    borderRadius: RADIUS.card,
-    flexDirection: "row",
-    gap: 12,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-  },
+  link: { alignItems: "center", flexDirection: "row", gap: 12, minHeight: TOUCH_TARGET },
   text: { flex: 1 },
+  arrow: { borderRadius: RADIUS.pill, padding: 10 },
 });

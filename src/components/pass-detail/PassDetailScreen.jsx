@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/common/Button";
@@ -6,6 +7,7 @@ import { LoadFailure } from "@/components/common/LoadFailure";
 import { Page } from "@/components/common/Page";
 import { Skeleton } from "@/components/common/Skeleton";
 import { StatusMessage } from "@/components/common/StatusMessage";
+import { hideToast } from "@/components/common/Toasts";
 import { LockGate } from "@/components/lock/LockGate";
 import { returnToWallet } from "@/components/navigation/navigation";
 import { TopBar } from "@/components/navigation/TopBar";
@@ -49,6 +51,8 @@ function PassLoader({ passId }) {
 export function PassDetailScreen() {
   const { t } = useTranslation();
   const { passId } = useLocalSearchParams();
+  // A toast from the previous screen would cover the ticket.
+  useEffect(hideToast, []);
 
   // "Next pass" changes only `passId`, so the gate stays mounted and does not prompt again.
   return (

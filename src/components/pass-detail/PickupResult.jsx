@@ -12,24 +12,21 @@ import { useAppContext } from "@/providers/appContext";
 import { useDateFormatter } from "@/providers/LocaleProvider";
 
 import { CallSchoolButton } from "./SchoolButtons";
-
-/** More names would make the button taller than the result above it. */
-const MAX_NAMES_ON_BUTTON = 3;
+import { summarizeChildren } from "./summarizeChildren";
 
 function PickupConfirmed({ pickup, pass, nextPass, onNextPass, onClose }) {
   const { t } = useTranslation();
   const { formatAtTime, formatTime } = useDateFormatter();
   const time = formatTime(Date.parse(pickup.at), { timeZone: pickup.schoolTimezone });
 
-  function getNextPassLabel({ children }) {
-    if (children.length > MAX_NAMES_ON_BUTTON)
-      return t("pickupResult.nextGroup", { childCount: children.length });
-    return t("pickupResult.nextPass", { names: formatChildNames(children) });
-  }
-
   const footer = (
     <>
-      {nextPass && <Button label={getNextPassLabel(nextPass)} onPress={onNextPass} />}
+      {nextPass && (
+        <Button
+          label={t("pickupResult.nextPass", { names: summarizeChildren(nextPass.children, t) })}
+          onPress={onNextPass}
+        />
+      )}
       <Button
         variant={nextPass ? "secondary" : "primary"}
         label={t("common.done")}

@@ -11,7 +11,6 @@ import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
 import { FIXED_COLORS } from "@/theme/colors";
 
 import { CountdownRing } from "./CountdownRing";
-import { useTicketLayout } from "./useTicketLayout";
 
 /** Four modules of the smallest symbol that holds a payload: version 7, 45 modules wide. */
 const QUIET_ZONE_RATIO = 4 / 45;
@@ -36,9 +35,8 @@ const QrSymbol = memo(function QrSymbol({ passId, secret, windowIndex, size }) {
 });
 
 /** Shows a spinner while `secret` is null. */
-export function RotatingQr({ pass, secret, nowMs, ringColor }) {
+export function RotatingQr({ pass, secret, nowMs, qrSize, ringColor }) {
   const { t } = useTranslation();
-  const { qrSize } = useTicketLayout();
   // Unmounting discards the payload, so an outdated QR cannot show on return to the screen.
   const isVisible = useIsScreenVisible();
 

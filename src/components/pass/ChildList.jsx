@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Chip } from "@/components/common/Chip";
+import { useTextFit } from "@/components/common/useTextFit";
 import { formatChildName, getChildInitial } from "@/features/passes/childNames";
 import { useTheme } from "@/providers/ThemeProvider";
 import { RADIUS } from "@/theme/layout";
@@ -9,6 +10,7 @@ import { RADIUS } from "@/theme/layout";
 export function ChildAvatar({ text }) {
   const { colors } = useTheme();
 
+  if (!useTextFit().hasRoomForRowIcons) return null;
   return (
     <View aria-hidden style={[styles.avatar, { backgroundColor: colors.surfaceMuted }]}>
       <AppText variant="button" allowFontScaling={false}>

@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
   band: { paddingLeft: 16, paddingRight: 12, paddingVertical: 9 },
   arcs: { right: -90, top: -124 },
   row: {
+    alignContent: "center",
     alignItems: "center",
     flexDirection: "row",
     flexWrap: "wrap",

@@ -66,7 +66,9 @@ function SelfieCamera({ hasCameraAccess, header, exitButton, onCapture }) {
           <CameraView
             ref={cameraRef}
             facing="front"
-            onCameraReady={() => setCameraStatus("ready")}
+            onCameraReady={() =>
+              setCameraStatus((status) => (status === "failed" ? status : "ready"))
+            }
             onMountError={() => setCameraStatus("failed")}
             style={StyleSheet.absoluteFill}
           />

@@ -1,18 +1,16 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Switch, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { ErrorNotice } from "@/components/common/Notice";
 import { useLock } from "@/features/lock/hooks/useLock";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useProfileStore } from "@/providers/appContext";
-import { useTheme } from "@/providers/ThemeProvider";
-import { FIXED_COLORS } from "@/theme/colors";
 
 import { MenuItem } from "./MenuItem";
+import { SwitchIndicator } from "./SwitchIndicator";
 
 export function LockItem({ onScreenLockMissing }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { isEnabled, enrollment, promptOwner } = useLock();
   const updateProfile = useProfileStore((state) => state.updateProfile);
   // A lock that is on can always be turned off, with the passcode if need be.
@@ -23,25 +21,22 @@ export function LockItem({ onScreenLockMissing }) {
     // Turning it on prompts too, which proves that the user will be able to unlock at the gate.
     else if (await promptOwner()) await updateProfile({ biometricLock });
   });
+  const isDisabled = isUnavailable || toggle.isPending;
+  const subtitle = isUnavailable ? t("settings.lockUnavailable") : t("settings.lockScope");
 
   return (
     <View>
       <MenuItem
         icon="lock"
         title={t("settings.lock")}
-        subtitle={isUnavailable ? t("settings.lockUnavailable") : t("settings.lockScope")}
-        trailing={
-          <Switch
-            aria-label={t("settings.lock")}
-            disabled={isUnavailable || toggle.isPending}
-            hitSlop={12}
-            ios_backgroundColor={colors.inputBorder}
-            onValueChange={toggle.run}
-            thumbColor={FIXED_COLORS.white}
-            trackColor={{ false: colors.inputBorder, true: colors.brand }}
-            value={isEnabled}
-          />
-        }
+        subtitle={subtitle}
+        trailing={<SwitchIndicator isOn={isEnabled} isDisabled={isDisabled} />}
+        role="switch"
+        aria-label={t("settings.lock")}
+        aria-checked={isEnabled}
+        accessibilityHint={subtitle}
+        disabled={isDisabled}
+        onPress={() => toggle.run(!isEnabled)}
       />
       {toggle.error && (
         <View style={styles.error}>

@@ -4,6 +4,8 @@ import { AppText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
 import { IconTile } from "@/components/common/IconTile";
 import { Touchable } from "@/components/common/Touchable";
+import { useTextFit } from "@/components/common/useTextFit";
+import { BUTTON_HEIGHT } from "@/theme/layout";
 
 const CHEVRON = <Icon name="chevron-right" color="textSecondary" />;
 
@@ -16,13 +18,13 @@ export function MenuItem({
   subtitle,
   value,
   trailing = CHEVRON,
-  onPress,
+  ...touchableProps
 }) {
-  const Container = onPress ? Touchable : View;
+  const { hasRoomForRowIcons } = useTextFit();
 
   return (
-    <Container onPress={onPress} style={styles.row}>
-      {leading ?? <IconTile icon={icon} tone={tone} />}
+    <Touchable {...touchableProps} style={styles.row}>
+      {hasRoomForRowIcons && (leading ?? <IconTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
         <View style={styles.titles}>
           <AppText variant="bodyStrong" color={tone === "danger" ? "danger" : "textPrimary"}>
@@ -41,7 +43,7 @@ export function MenuItem({
         )}
       </View>
       {trailing}
-    </Container>
+    </Touchable>
   );
 }
 
@@ -50,6 +52,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     flexDirection: "row",
     gap: 6,
+    minHeight: BUTTON_HEIGHT,
     paddingLeft: 16,
     paddingRight: 14,
     paddingVertical: 9,

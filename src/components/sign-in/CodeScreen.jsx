@@ -18,6 +18,7 @@ import { formatPhone } from "@/features/auth/phoneNumber";
 import { CODE_LENGTH } from "@/features/auth/signInCode";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
+import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
 import { useConnectionStore, useSignInStore } from "@/providers/appContext";
 
 import { CodeField } from "./CodeField";
@@ -35,12 +36,13 @@ function CodeError({ error }) {
 function CodeIntro({ phone }) {
   const { t } = useTranslation();
   const isCompact = useIsCompactHeight();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const changePhone = () => closeScreen(ROUTES.signIn);
 
   return (
     <>
       <IconButton icon="chevron-left" label={t("common.back")} onPress={changePhone} />
-      {!isCompact && <IconTile icon="message-square" size="large" />}
+      {!isCompact && !isKeyboardVisible && <IconTile icon="message-square" size="large" />}
       <TwoToneTitle firstLine={t("code.titleFirst")} secondLine={t("code.titleSecond")} />
       <View>
         <AppText color="textSecondary">{t("code.sentTo")}</AppText>

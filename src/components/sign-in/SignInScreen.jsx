@@ -13,6 +13,7 @@ import { Page } from "@/components/common/Page";
 import { ROUTES } from "@/config/routes";
 import { createPhoneInput, parsePhoneInput } from "@/features/auth/phoneNumber";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
 import { getErrorText } from "@/i18n/errorText";
 import { useConnectionStore, useSessionStore, useSignInStore } from "@/providers/appContext";
 
@@ -42,6 +43,7 @@ export function SignInScreen() {
   const { t } = useTranslation();
   const sendCode = useSignInStore((state) => state.sendCode);
   const hasNetwork = useConnectionStore((state) => state.hasNetwork);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [phoneInput, setPhoneInput] = useState(() => createPhoneInput(getLocales()[0].regionCode));
   const [isInvalid, setIsInvalid] = useState(false);
 
@@ -68,7 +70,7 @@ export function SignInScreen() {
         isDisabled={!hasNetwork}
         onPress={send.run}
       />
-      {hasNetwork && (
+      {hasNetwork && !isKeyboardVisible && (
         <AppText variant="caption" color="textSecondary" align="center">
           {t("signIn.sendHint")}
         </AppText>

@@ -21,14 +21,17 @@ import { RADIUS } from "@/theme/layout";
 // The status chip is white on every band, so it takes the light theme's colours.
 const CHIP_COLORS = THEMES.light.colors;
 
-function getFooterNote(pass, isEnded, { t, dateFormatter, nowMs }) {
-  if (pass.isSelfieUnverified && !isEnded) {
-    return { icon: "user-check", color: "warning", text: t("gate.bringId") };
+function getFooterNotes(pass, isEnded, { t, dateFormatter, nowMs }) {
+  const notes = [];
+  if (wasUsedToday(pass, nowMs)) {
+    const timeZone = pass.school.timezone;
+    const time = dateFormatter.formatTime(Date.parse(pass.lastPickupAt), { timeZone });
+    notes.push({ icon: "check-circle", color: "success", text: t("wallet.pickedUp", { time }) });
   }
-  if (!wasUsedToday(pass, nowMs)) return null;
-  const timeZone = pass.school.timezone;
-  const time = dateFormatter.formatTime(Date.parse(pass.lastPickupAt), { timeZone });
-  return { icon: "check-circle", color: "success", text: t("wallet.pickedUp", { time }) };
+  if (pass.isSelfieUnverified && !isEnded) {
+    notes.push({ icon: "user-check", color: "warning", text: t("gate.bringId") });
+  }
+  return notes;
 }
 
 export function PassCard({ pass, availability, nowMs }) {
@@ -39,7 +42,7 @@ export function PassCard({ pass, availability, nowMs }) {
   const names = formatChildNames(children);
   const status = getStatusText(pass, availability, textContext);
   const validity = getValidityText(pass, textContext);
-  const note = getFooterNote(pass, isEnded, textContext);
+  const notes = getFooterNotes(pass, isEnded, textContext);
   const typeLabel = textContext.t(PASS_TYPE_KEYS[type].label);
 
   const statusChip = (
@@ -54,9 +57,14 @@ export function PassCard({ pass, availability, nowMs }) {
 
   return (
     <Touchable
-      aria-label={[names, school.name, typeLabel, status, validity, note?.text]
-        .filter(Boolean)
-        .join(", ")}
+      aria-label={[
+        names,
+        school.name,
+        typeLabel,
+        status,
+        validity,
+        ...notes.map((note) => note.text),
+      ].join(", ")}
       onPress={() => router.navigate(getPassRoute(pass.id))}
       style={styles.card}
     >
@@ -78,7 +86,9 @@ export function PassCard({ pass, availability, nowMs }) {
         </View>
         <View style={[styles.footer, { backgroundColor: colors.surfaceRaised }]}>
           <IconText icon="calendar" text={validity} />
-          {note && <IconText {...note} />}
+          {notes.map((note) => (
+            <IconText key={note.icon} {...note} />
+          ))}
         </View>
       </Card>
     </Touchable>

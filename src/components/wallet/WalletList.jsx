@@ -3,13 +3,10 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { ListHeading } from "@/components/common/Headings";
-import { ErrorNotice, Notice } from "@/components/common/Notice";
 import { PullToRefresh } from "@/components/common/PullToRefresh";
 import { TAB_LIST_STYLE } from "@/components/navigation/TabPage";
-import { useOfflineText } from "@/components/pass/useOfflineText";
 import { useNowMs } from "@/features/clock/hooks/useNowMs";
 import { buildWalletRows } from "@/features/passes/walletRows";
-import { isConnectionError } from "@/lib/api/apiError";
 import { useInvitationStore, usePassStore } from "@/providers/appContext";
 
 import { InvitationRow } from "./InvitationRow";
@@ -18,16 +15,6 @@ import { WalletFilters } from "./WalletFilters";
 import { WalletPlaceholder } from "./WalletPlaceholder";
 
 const CLOCK_INTERVAL_MS = 15_000;
-
-function RefreshNotice({ nowMs }) {
-  const offlineText = useOfflineText(nowMs);
-  const error = usePassStore((state) =>
-    state.lastCheckedAtMs === null ? null : state.refreshError,
-  );
-
-  if (offlineText) return <Notice tone="warning" icon="wifi-off" text={offlineText} />;
-  return error && !isConnectionError(error) && <ErrorNotice error={error} />;
-}
 
 export function WalletList({ onPaste, onRefresh }) {
   const { t } = useTranslation();
@@ -51,7 +38,6 @@ export function WalletList({ onPaste, onRefresh }) {
       windowSize={5}
       ListHeaderComponent={
         <View style={styles.header}>
-          <RefreshNotice nowMs={nowMs} />
           {passes.length > 0 && <WalletFilters filter={filter} onChange={setFilter} />}
           {invitations.map((invitation) => (
             <InvitationRow key={invitation.token} invitation={invitation} />

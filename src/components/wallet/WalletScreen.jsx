@@ -14,6 +14,7 @@ import { useEventStore, usePassStore } from "@/providers/appContext";
 
 import { AddPassForm } from "./AddPassForm";
 import { PassGuide } from "./PassGuide";
+import { RefreshNotice } from "./RefreshNotice";
 import { useInvitationLink } from "./useInvitationLink";
 import { WalletList } from "./WalletList";
 
@@ -67,7 +68,12 @@ export function WalletScreen() {
   );
 
   return (
-    <TabPage title={t("wallet.title")} status={<OfflineReadiness />} actions={actions}>
+    <TabPage
+      title={t("wallet.title")}
+      status={<OfflineReadiness />}
+      actions={actions}
+      notice={<RefreshNotice />}
+    >
       <WalletList onPaste={paste.run} onRefresh={refreshWallet} />
       <Sheet onClose={closeSheet}>{sheets[sheetName]}</Sheet>
     </TabPage>
