@@ -1,3 +1,6 @@
+import { isDelegate } from "@/features/profile/profile.api";
+import { isString } from "@/lib/storage/validation";
+
 export function requestCode(apiClient, phone) {
   return apiClient.requestWithoutSession({ method: "POST", url: "/auth/code", data: { phone } });
 }
@@ -8,12 +11,17 @@ export function verifyCode(apiClient, phone, code) {
     method: "POST",
     url: "/auth/verify",
     data: { phone, code },
+    isValid: ({ token, delegate }) => isString(token) && isDelegate(delegate),
   });
 }
 
 /** @returns {Promise<{token: string}>} */
 export function refreshToken(apiClient) {
-  return apiClient.request({ method: "POST", url: "/auth/refresh" });
+  return apiClient.request({
+    method: "POST",
+    url: "/auth/refresh",
+    isValid: ({ token }) => isString(token),
+  });
 }
 
 export function deleteSession(apiClient, token) {

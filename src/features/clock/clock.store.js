@@ -19,7 +19,6 @@ export function createClockStore({ createCacheEntry }) {
         sentAtMs,
         receivedAtMs: Date.now(),
       });
-      if (Number.isNaN(offsetMs)) throw new TypeError("response.serverTime is not a timestamp");
       if (offsetMs !== get().offsetMs) {
         set({ offsetMs });
         cacheEntry.write(offsetMs);

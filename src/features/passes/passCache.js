@@ -1,4 +1,4 @@
-import { hasStringFields, isArrayOf, isString } from "@/lib/storage/validation";
+import { hasStringFields, isArrayOf, isString, isTimestamp } from "@/lib/storage/validation";
 
 export const PASS_TYPES = ["blue", "red", "orange", "indigo"];
 
@@ -17,9 +17,16 @@ function isSchool(value) {
   );
 }
 
-function isPass(value) {
+function isOptionalTimestamp(value) {
+  return value === null || isTimestamp(value);
+}
+
+export function isPass(value) {
   return (
-    hasStringFields(value, ["id", "state", "validFrom", "updatedAt"]) &&
+    hasStringFields(value, ["id", "state"]) &&
+    Number.isInteger(value.rotationEpoch) &&
+    [value.validFrom, value.updatedAt].every(isTimestamp) &&
+    [value.validUntil, value.revokedAt, value.lastPickupAt].every(isOptionalTimestamp) &&
     PASS_TYPES.includes(value.type) &&
     hasStringFields(value.family, ["id", "parentDisplayName"]) &&
     isSchool(value.school) &&

@@ -1,7 +1,7 @@
 import { createSerialQueue } from "@/lib/async/serialQueue";
 import { isArrayOf, isString } from "@/lib/storage/validation";
 
-function isSecret({ secret, rotationEpoch }) {
+export function isSecret({ secret, rotationEpoch }) {
   return /^[0-9a-f]{64}$/.test(secret) && Number.isInteger(rotationEpoch);
 }
 

@@ -1,11 +1,12 @@
 import { isChild, PASS_TYPES } from "@/features/passes/passCache";
-import { hasStringFields, isArrayOf, isString } from "@/lib/storage/validation";
+import { hasStringFields, isArrayOf, isString, isTimestamp } from "@/lib/storage/validation";
 
 /** @typedef {import("./pickups.api").PickupPage} PickupPage */
 
-function isPickup(value) {
+export function isPickup(value) {
   return (
-    hasStringFields(value, ["id", "at", "identityCheck", "schoolName", "schoolTimezone"]) &&
+    hasStringFields(value, ["id", "identityCheck", "schoolName", "schoolTimezone"]) &&
+    isTimestamp(value.at) &&
     PASS_TYPES.includes(value.passType) &&
     isArrayOf(value.children, isChild)
   );

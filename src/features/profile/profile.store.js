@@ -1,25 +1,35 @@
 import { createStore } from "zustand/vanilla";
 
 import { coalesceCalls } from "@/lib/async/coalesceCalls";
-import { hasStringFields } from "@/lib/storage/validation";
 
-import { downloadSelfie, fetchDelegate, updateDelegate, uploadSelfie } from "./profile.api";
+import {
+  downloadSelfie,
+  fetchDelegate,
+  isDelegate,
+  updateDelegate,
+  uploadSelfie,
+} from "./profile.api";
 
-function isDelegate(value) {
-  return (
-    hasStringFields(value, ["id", "phone", "displayName"]) &&
-    typeof value.biometricLock === "boolean" &&
-    (value.selfieUrl === null || hasStringFields(value, ["selfieUrl", "selfieCapturedAt"]))
-  );
-}
-
-export function createProfileStore({ services, apiClient, createCacheEntry }) {
+export function createProfileStore({ services, apiClient, createCacheEntry, reportError }) {
   const { selfieFiles, crashReporter } = services;
   const cacheEntry = createCacheEntry("profile", isDelegate);
 
+  /** Staff see the server's selfie, so a file error must block neither a launch nor a sign-in. */
+  function tryFileOperation(operation) {
+    try {
+      return operation();
+    } catch (error) {
+      reportError(error);
+      return null;
+    }
+  }
+
   return createStore((set, get) => {
     function showDelegate(delegate) {
-      const selfieUri = delegate?.selfieUrl ? selfieFiles.findSelfie(delegate.selfieUrl) : null;
+      const selfieUrl = delegate?.selfieUrl;
+      const selfieUri = selfieUrl
+        ? tryFileOperation(() => selfieFiles.findSelfie(selfieUrl))
+        : null;
       set({ delegate, selfieUri });
       crashReporter.setUserId(delegate?.id ?? "");
     }
@@ -74,7 +84,7 @@ export function createProfileStore({ services, apiClient, createCacheEntry }) {
       async eraseState() {
         showDelegate(null);
         await cacheEntry.remove();
-        selfieFiles.deleteSelfie();
+        tryFileOperation(selfieFiles.deleteSelfie);
       },
     };
   });

@@ -5,7 +5,9 @@ import { ApiError, CLIENT_ERROR_CODES, convertAxiosError, isConnectionError } fr
 export const REQUEST_TIMEOUT_MS = 10_000;
 
 /**
- * Every method resolves with the response body and rejects with an ApiError.
+ * Every request method takes an axios config, resolves with the response body and rejects with an
+ * ApiError. A caller that uses the body adds `isValid(body)` to the config, so that a gateway's
+ * page or a truncated body never replaces stored data.
  *
  * @param {object} options
  * @param {string} options.baseUrl
@@ -29,9 +31,9 @@ export function createApiClient({
   });
   let sessionAbortController = new AbortController();
 
-  async function requestWithoutSession({ token, ...config }) {
+  async function requestWithoutSession({ token, isValid, ...config }) {
     try {
-      const response = await httpClient.request({
+      const { data, status } = await httpClient.request({
         ...config,
         headers: {
           ...config.headers,
@@ -40,7 +42,10 @@ export function createApiClient({
         },
       });
       onReachability(true);
-      return response.data;
+      if (isValid && !(data && isValid(data))) {
+        throw new ApiError({ code: CLIENT_ERROR_CODES.invalidBody, status });
+      }
+      return data;
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       const apiError = convertAxiosError(error);

@@ -1,6 +1,7 @@
 /** Codes for failures that carry no error body from the server. */
 export const CLIENT_ERROR_CODES = {
   cancelled: "cancelled",
+  invalidBody: "invalidBody",
   network: "network",
   timeout: "timeout",
   unexpectedResponse: "unexpectedResponse",
@@ -47,5 +48,9 @@ export function isConnectionError(error) {
 
 /** Refusals and outages are normal operation. Anything else is a defect for the crash reporter. */
 export function isExpectedError(error) {
-  return error instanceof ApiError && error.status !== 500;
+  return (
+    error instanceof ApiError &&
+    error.status !== 500 &&
+    error.code !== CLIENT_ERROR_CODES.invalidBody
+  );
 }

@@ -14,6 +14,14 @@ export function getReconnectDelayMs(failureCount, jitter) {
   return (backoffMs * (1 + jitter)) / 2;
 }
 
+function parseMessage(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
 /** Keeps an authenticated socket to GET /events open until the returned function is called. */
 export function openEventSocket({ baseUrl, getToken, onReady, onEvent, onSessionEnd }) {
   const url = `${baseUrl.replace(/^http/, "ws").replace(/\/$/, "")}/events`;
@@ -25,7 +33,7 @@ export function openEventSocket({ baseUrl, getToken, onReady, onEvent, onSession
     socket = new WebSocket(url);
     timerId = setTimeout(scheduleReconnect, HANDSHAKE_TIMEOUT_MS);
     socket.onopen = () => socket.send(JSON.stringify({ type: "auth", token: getToken() }));
-    socket.onmessage = (message) => handleMessage(JSON.parse(message.data));
+    socket.onmessage = (message) => handleMessage(parseMessage(message.data));
     socket.onclose = ({ code }) => {
       scheduleReconnect();
       if (code === SESSION_ENDED_CLOSE_CODE) onSessionEnd();
@@ -33,13 +41,16 @@ export function openEventSocket({ baseUrl, getToken, onReady, onEvent, onSession
   }
 
   function handleMessage(message) {
-    if (message.type !== "ready") {
+    if (!message?.type) {
+      // The message may have been an event, and the reconnection ends in a refetch.
+      scheduleReconnect();
+    } else if (message.type === "ready") {
+      clearTimeout(timerId);
+      failureCount = 0;
+      onReady();
+    } else {
       onEvent(message);
-      return;
     }
-    clearTimeout(timerId);
-    failureCount = 0;
-    onReady();
   }
 
   function scheduleReconnect() {
