@@ -9,7 +9,7 @@ async function callCrashlytics(operation) {
 }
 
 export function createCrashReporter() {
-  // The first getCrashlytics() call installs the handlers for fatal errors and unhandled rejections.
+  // The first getCrashlytics() call installs the handler for fatal JavaScript errors.
   callCrashlytics(() => {});
 
   return {

@@ -15,7 +15,8 @@ export function createDisplay() {
   return {
     raiseBrightness: () =>
       enqueueTask(async () => {
-        savedBrightness = await Brightness.getBrightnessAsync();
+        // Android needs no saved value, and its read can reject under adaptive brightness.
+        if (Platform.OS === "ios") savedBrightness = await Brightness.getBrightnessAsync();
         await Brightness.setBrightnessAsync(1);
       }),
     // Android overrides the brightness of the activity; iOS changes the system's value.

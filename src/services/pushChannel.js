@@ -16,9 +16,10 @@ const ANDROID_CHANNEL_ID = "passes";
  * @property {() => Promise<PushPermission>} requestPermission
  */
 
-// Android reports "denied" before the first prompt, so canAskAgain decides.
-function convertPermission({ granted, canAskAgain }) {
-  if (granted) return "granted";
+function convertPermission({ status, granted, canAskAgain }) {
+  // Android 13 can hold the permission while the app's notifications are switched off.
+  if (granted) return status === "granted" ? "granted" : "denied";
+  // Android reports "denied" before the first prompt, so canAskAgain decides.
   return canAskAgain ? "undetermined" : "denied";
 }
 
@@ -65,7 +66,8 @@ export function createPushChannel({ saveDevice }) {
     register: (token) => saveDevice({ platform: Platform.OS, token }),
     async unregister() {
       await Notifications.dismissAllNotificationsAsync();
-      await Notifications.unregisterForNotificationsAsync();
+      // Android rejects offline. The server deletes its copy of the token with the session.
+      await Notifications.unregisterForNotificationsAsync().catch(() => {});
     },
     onToken: subscribeToTokens,
     onMessage: subscribeToMessages,

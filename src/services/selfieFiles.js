@@ -5,8 +5,8 @@ function getSelfieDirectory() {
   return new Directory(Paths.document, "selfie");
 }
 
-function getSelfieFile(selfieUrl) {
-  return new File(getSelfieDirectory(), `${selfieUrl.replace(/\W/g, "_")}.jpg`);
+function getFileName(selfieUrl) {
+  return `${selfieUrl.replace(/\W/g, "_")}.jpg`;
 }
 
 function deleteSelfie() {
@@ -18,7 +18,7 @@ export function createSelfieFiles() {
   return {
     /** Returns the local URI of the copy of `selfieUrl`, or null. */
     findSelfie(selfieUrl) {
-      const file = getSelfieFile(selfieUrl);
+      const file = new File(getSelfieDirectory(), getFileName(selfieUrl));
       return file.exists ? file.uri : null;
     },
 
@@ -26,8 +26,10 @@ export function createSelfieFiles() {
     saveSelfie(selfieUrl, bytes) {
       deleteSelfie();
       getSelfieDirectory().create();
-      const file = getSelfieFile(selfieUrl);
+      // A failed write leaves a truncated file, which must not have the final name.
+      const file = new File(getSelfieDirectory(), "download.tmp");
       file.write(bytes);
+      file.rename(getFileName(selfieUrl));
       return file.uri;
     },
 

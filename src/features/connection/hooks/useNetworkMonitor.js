@@ -1,6 +1,7 @@
-import { addEventListener, configure } from "@react-native-community/netinfo";
+import { addEventListener, configure, refresh } from "@react-native-community/netinfo";
 import { useEffect } from "react";
 
+import { useForegroundTask } from "@/hooks/useForegroundTask";
 import { useConnectionStore } from "@/providers/appContext";
 
 export function useNetworkMonitor() {
@@ -11,4 +12,7 @@ export function useNetworkMonitor() {
     configure({ reachabilityShouldRun: () => false });
     return addEventListener(({ isConnected }) => setHasNetwork(isConnected !== false));
   }, [setHasNetwork]);
+
+  // iOS sends no event for a change that happens while the app is in the background.
+  useForegroundTask(refresh);
 }

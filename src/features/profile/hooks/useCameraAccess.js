@@ -13,11 +13,13 @@ export function useCameraAccess() {
   const { reportError } = useAppContext();
   const [permission, requestPermission, getPermission] = useCameraPermissions();
   const status = permission?.status;
+  // Android reports "denied" when an "Only this time" grant has ended, yet prompts again.
+  const canRequest = permission !== null && !permission.granted && permission.canAskAgain;
 
   useForegroundTask(getPermission, status === "denied");
   useEffect(() => {
-    if (status === "undetermined") requestPermission().catch(reportError);
-  }, [reportError, requestPermission, status]);
+    if (canRequest) requestPermission().catch(reportError);
+  }, [canRequest, reportError, requestPermission]);
 
   return status ?? "undetermined";
 }

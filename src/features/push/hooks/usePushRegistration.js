@@ -1,8 +1,9 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useForegroundTask } from "@/hooks/useForegroundTask";
+import { selectIsOffline } from "@/features/connection/connection.store";
 import { useIsForeground } from "@/hooks/useAppState";
+import { useForegroundTask } from "@/hooks/useForegroundTask";
 import { useAppContext, useConnectionStore, usePushStore } from "@/providers/appContext";
 
 /** Registers the device token on every launch, foregrounding, reconnection and token change. */
@@ -10,8 +11,8 @@ export function usePushRegistration() {
   const { t } = useTranslation();
   const { reportError } = useAppContext();
   const { channel, permission, refreshPermission } = usePushStore((state) => state);
-  const hasNetwork = useConnectionStore((state) => state.hasNetwork);
-  const canRegister = useIsForeground() && hasNetwork && permission === "granted";
+  const isOffline = useConnectionStore(selectIsOffline);
+  const canRegister = useIsForeground() && !isOffline && permission === "granted";
 
   useForegroundTask(refreshPermission);
 
