@@ -1,6 +1,17 @@
 import { createStore } from "zustand/vanilla";
 
+import { confirmUserStayed } from "./userPresence";
+
 export function createLockStore({ services: { biometrics } }, { profile }) {
+  /** The system counts the biometric attempts of one prompt; a second one offers the passcode. */
+  async function showPrompts({ labels, startsWithBiometrics }) {
+    if (startsWithBiometrics) {
+      const result = await biometrics.authenticateOwner({ labels, isPasscodeAllowed: false });
+      if (result !== "failed") return result;
+    }
+    return biometrics.authenticateOwner({ labels, isPasscodeAllowed: true });
+  }
+
   return createStore((set, get) => ({
     /** @type {null | "none" | "passcode" | "biometrics"} Null until it is read. */
     enrollment: null,
@@ -12,22 +23,16 @@ export function createLockStore({ services: { biometrics } }, { profile }) {
       return enrollment;
     },
 
-    /**
-     * Resolves with whether the phone's owner is present. The operating system counts the
-     * biometric attempts within one prompt; when they fail, a second prompt offers the passcode.
-     */
+    /** Resolves with whether the phone's owner is present. */
     async verifyOwner({ labels, prefersPasscode }) {
       if (get().isPrompting) return false;
       set({ isPrompting: true });
       try {
         const enrollment = await get().refreshEnrollment();
         if (enrollment === "none") return false;
-        if (enrollment === "biometrics" && !prefersPasscode) {
-          const result = await biometrics.authenticateOwner({ labels, isPasscodeAllowed: false });
-          if (result !== "failed") return result === "success";
-        }
-        const result = await biometrics.authenticateOwner({ labels, isPasscodeAllowed: true });
-        return result === "success";
+        const startsWithBiometrics = enrollment === "biometrics" && !prefersPasscode;
+        const result = await showPrompts({ labels, startsWithBiometrics });
+        return result === "success" && (await confirmUserStayed());
       } finally {
         set({ isPrompting: false });
       }
