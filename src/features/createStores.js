@@ -41,9 +41,10 @@ export function createStores({ services, apiClient, reportError }) {
   const lock = createLockStore(dependencies, { profile });
   const session = createSessionStore(dependencies, {
     accountStores: [profile, passes, pickups],
-    onSessionEnd() {
+    onSessionEnd(endReason) {
       invitations.getState().clearInvitations();
-      pendingLink.getState().clearToken();
+      // After a 401, the user who tapped the link signs in again.
+      if (endReason !== "unauthorized") pendingLink.getState().clearToken();
       push.getState().channel.unregister().catch(reportError);
     },
   });

@@ -34,7 +34,7 @@ export function createSessionStore(
     async function endSession(endReason) {
       apiClient.cancelSessionRequests();
       set({ token: null, receivedAtMs: null, endReason });
-      onSessionEnd();
+      onSessionEnd(endReason);
       await Promise.all([sessionEntry.remove(), eraseAccountState()]);
     }
 
@@ -91,10 +91,15 @@ export function createSessionStore(
           sessionEntry.read(),
           pendingSignOutEntry.read(),
         ]);
-        if (session) {
-          await Promise.all(accountStores.map((store) => store.getState().restoreState()));
+        set({ pendingSignOutToken });
+        if (!session) return;
+        if (session.token === pendingSignOutToken) {
+          // The app was terminated during a sign-out.
+          await endSession("signedOut");
+          return;
         }
-        set({ ...session, pendingSignOutToken });
+        await Promise.all(accountStores.map((store) => store.getState().restoreState()));
+        set(session);
       },
     };
   });
