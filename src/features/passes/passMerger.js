@@ -17,19 +17,26 @@ export function createPassMerger() {
     return sequence < Math.max(listSequence, sequencesByPassId.get(passId) ?? 0);
   }
 
+  /** Returns the version of the pass to keep. Either can be absent. */
+  function selectPass({ passId, currentPass, incomingPass, sequence }) {
+    if (isStale(passId, sequence)) return currentPass;
+    // The server can handle requests out of order, so an ending outranks every pending request.
+    const hasEnded =
+      currentPass?.state === "active" && incomingPass && incomingPass.state !== "active";
+    sequencesByPassId.set(passId, hasEnded ? ++lastSequence : sequence);
+    return isEqual(currentPass, incomingPass) ? currentPass : incomingPass;
+  }
+
   return {
     takeSequence: () => ++lastSequence,
 
     /** A null `incomingPass` removes the pass. */
     mergePass(passes, passId, incomingPass, sequence) {
-      if (isStale(passId, sequence)) return passes;
-      sequencesByPassId.set(passId, sequence);
-
       const currentPass = passes.find((pass) => pass.id === passId) ?? null;
-      if (isEqual(currentPass, incomingPass)) return passes;
-      if (!currentPass) return [incomingPass, ...passes];
-      if (!incomingPass) return passes.filter((pass) => pass !== currentPass);
-      return passes.map((pass) => (pass === currentPass ? incomingPass : pass));
+      const mergedPass = selectPass({ passId, currentPass, incomingPass, sequence });
+      if (mergedPass === currentPass) return passes;
+      if (!currentPass) return [mergedPass, ...passes];
+      return passes.map((pass) => (pass === currentPass ? mergedPass : pass)).filter(Boolean);
     },
 
     mergeList(passes, incomingPasses, sequence) {
@@ -42,8 +49,7 @@ export function createPassMerger() {
       const merged = Array.from(passIds, (passId) => {
         const currentPass = currentById.get(passId);
         const incomingPass = incomingById.get(passId);
-        const keepsCurrent = isStale(passId, sequence) || isEqual(currentPass, incomingPass);
-        return keepsCurrent ? currentPass : incomingPass;
+        return selectPass({ passId, currentPass, incomingPass, sequence });
       }).filter(Boolean);
 
       const isUnchanged =
