@@ -25,10 +25,14 @@ export function getCountry(code, language) {
   };
 }
 
-/** Matches `query` against names (ignoring case and accents), country codes and prefixes. */
+/**
+ * Matches `query` against names (ignoring case and accents), country codes and prefixes. Names
+ * that start with it come first.
+ */
 export function searchCountries(query, language) {
   const searchText = normalizeSearchText(query);
   const searchPrefix = `+${searchText.replace(/^(\+|00)\s*/, "")}`;
+  const getRank = ({ sortName }) => (sortName.startsWith(searchText) ? 0 : 1);
   return getCountries()
     .map((code) => getCountry(code, language))
     .map((country) => ({ ...country, sortName: normalizeSearchText(country.name) }))
@@ -38,5 +42,8 @@ export function searchCountries(query, language) {
         code.toLowerCase() === searchText ||
         prefix.startsWith(searchPrefix),
     )
-    .sort((first, second) => (first.sortName < second.sortName ? -1 : 1));
+    .sort(
+      (first, second) =>
+        getRank(first) - getRank(second) || (first.sortName < second.sortName ? -1 : 1),
+    );
 }

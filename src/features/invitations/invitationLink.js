@@ -1,6 +1,11 @@
 import { parse as parseUrl } from "expo-linking";
 
 const MAX_LINK_LENGTH = 2_048;
+const TOKEN_LENGTH = 32;
+/** Soft hyphens, zero-width characters and direction marks, which messaging apps insert. */
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+/** Anything that cannot be part of an invitation link's scheme, host or path. */
+const LINK_DELIMITER = /[^\w.:/-]+/;
 const TOKEN_PATTERN = /^[A-Za-z0-9]{32}(?![A-Za-z0-9])/;
 
 /** Returns the token that starts a path segment, without punctuation from the message, or null. */
@@ -19,7 +24,11 @@ function parseLink(link) {
 /** Returns the token of the first invitation link in `text`, which may be a whole message, or null. */
 export function parseInvitationToken(text) {
   const links = text
-    .split(/\s+/)
-    .filter((word) => word.length <= MAX_LINK_LENGTH && word.includes("invite/"));
+    .replace(INVISIBLE_CHARACTERS, "")
+    // Mail services wrap a link, percent-encoded, in a redirect of their own.
+    .replace(/%2F/gi, "/")
+    .split(LINK_DELIMITER)
+    .filter(({ length }) => length > TOKEN_LENGTH && length <= MAX_LINK_LENGTH)
+    .filter((word) => word.includes("invite/"));
   return links.map(parseLink).find(Boolean) ?? null;
 }
