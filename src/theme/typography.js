@@ -1,8 +1,6 @@
 export const MAX_FONT_SCALE = 2;
 /** As in both systems' own type scales, large styles grow less, so that a word fits on a line. */
 export const MAX_FONT_SCALES_BY_VARIANT = { display: 1.4, title: 1.65, heading: 1.85 };
-/** The top bar and the tab bar never scroll, so their height is taken from the content. */
-export const MAX_BAR_FONT_SCALE = 1.35;
 
 export const TEXT_STYLES = {
   display: { fontFamily: "Sora_700Bold", fontSize: 30, lineHeight: 37, letterSpacing: -0.6 },

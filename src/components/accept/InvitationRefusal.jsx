@@ -10,7 +10,8 @@ import { INVITATION_REFUSALS } from "@/features/invitations/invitationRefusals";
 import { useProfileStore } from "@/providers/appContext";
 
 function getRefusalTexts({ code, serverMessage }, phone, t) {
-  const body = t(INVITATION_REFUSALS[code].adviceKey, { phone: formatPhone(phone) });
+  const unbrokenPhone = formatPhone(phone).replaceAll(" ", "\u00a0");
+  const body = t(INVITATION_REFUSALS[code].adviceKey, { phone: unbrokenPhone });
   // The server's message for notFound is the same for every kind of resource.
   if (code === "notFound") return { title: t("accept.notFoundTitle"), body };
   // Its message for invitationDeclined includes the advice.

@@ -38,7 +38,7 @@ export function Button({
       style={[styles.button, { backgroundColor }, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={foreground} />}
-      {icon && !isBusy && <Icon name={icon} color={foreground} />}
+      {icon && !isBusy && <Icon isInline name={icon} color={foreground} />}
       <AppText variant="button" color={foreground} align="center">
         {label}
       </AppText>

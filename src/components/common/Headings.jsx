@@ -1,13 +1,16 @@
 import { StyleSheet } from "react-native";
 
 import { AppText } from "./AppText";
+import { useTextFit } from "./useTextFit";
 
 export function TwoToneTitle({ firstLine, secondLine }) {
+  const variant = useTextFit().isShort ? "title" : "display";
+
   return (
-    <AppText role="heading" variant="display">
+    <AppText role="heading" variant={variant}>
       {firstLine}
       {"\n"}
-      <AppText variant="display" color="brand">
+      <AppText variant={variant} color="brand">
         {secondLine}
       </AppText>
     </AppText>

@@ -6,7 +6,7 @@ import { Icon } from "./Icon";
 export function IconText({ icon, text, variant = "caption", color = "textSecondary", style }) {
   return (
     <View style={[styles.row, style]}>
-      {icon && <Icon name={icon} size={variant === "label" ? 18 : 15} color={color} />}
+      {icon && <Icon isInline name={icon} size={variant === "label" ? 18 : 15} color={color} />}
       <AppText variant={variant} color={color}>
         {text}
       </AppText>

@@ -1,13 +1,18 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "./AppText";
+import { useTextFit } from "./useTextFit";
 
-/** A label and its value; the value moves to its own line when both do not fit. */
+/** A label beside its value, or above it on a narrow screen. */
 export function LabeledValue({ label, value }) {
+  const { isNarrow } = useTextFit();
+
   return (
-    <View accessible style={styles.row}>
-      <AppText color="textSecondary">{label}</AppText>
-      <AppText variant="bodyStrong" align="right" style={styles.value}>
+    <View accessible style={[styles.cell, !isNarrow && styles.row]}>
+      <AppText variant={isNarrow ? "secondary" : "body"} color="textSecondary">
+        {label}
+      </AppText>
+      <AppText variant="bodyStrong" style={!isNarrow && styles.rowValue}>
         {value}
       </AppText>
     </View>
@@ -15,12 +20,7 @@ export function LabeledValue({ label, value }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    columnGap: 16,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    paddingHorizontal: 16,
-    paddingVertical: 13,
-  },
-  value: { flexBasis: 150, flexGrow: 1 },
+  cell: { paddingHorizontal: 16, paddingVertical: 9 },
+  row: { columnGap: 16, flexDirection: "row", paddingVertical: 13 },
+  rowValue: { flex: 1, textAlign: "right" },
 });

@@ -15,7 +15,7 @@ export function Banner({ icon, title, text, palette, role }) {
 
   return (
     <View role={role} style={[styles.banner, { backgroundColor: tint, borderColor: border }]}>
-      <Icon name={icon} size={18} color={accent} />
+      <Icon isInline name={icon} size={18} color={accent} />
       <AppText variant="secondary" color={accent}>
         {title && (
           <AppText variant="secondaryStrong" color={accent}>

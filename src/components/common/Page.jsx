@@ -8,7 +8,7 @@ import { BottomInset } from "./BottomInset";
 import { ScrollWithFooter } from "./ScrollWithFooter";
 
 /** A full screen with a fixed header, scrolling content and a footer above the keyboard. */
-export function Page({ header, footer, isAboveTabBar, children }) {
+export function Page({ header, footer, hasFieldError, isAboveTabBar, children }) {
   const { colors, scheme } = useTheme();
   const { top } = useSafeAreaInsets();
 
@@ -19,7 +19,9 @@ export function Page({ header, footer, isAboveTabBar, children }) {
     >
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
       {header}
-      <ScrollWithFooter footer={footer}>{children}</ScrollWithFooter>
+      <ScrollWithFooter fillsHeight footer={footer} hasFieldError={hasFieldError}>
+        {children}
+      </ScrollWithFooter>
       {!isAboveTabBar && <BottomInset />}
     </KeyboardAvoidingView>
   );

@@ -9,21 +9,24 @@ import { useTextFit } from "./useTextFit";
 
 /**
  * Scrolling content above pinned buttons. When large text leaves too little room, the buttons
- * scroll too. A form puts its field last: the content stays at its end while the keyboard is open.
+ * scroll too. A form puts its field last: the content stays at its end while the keyboard is open
+ * or `hasFieldError`. Without `fillsHeight`, it is only as tall as its content.
  */
-export function ScrollWithFooter({ footer, children }) {
+export function ScrollWithFooter({ footer, fillsHeight, hasFieldError, children }) {
   const { colors } = useTheme();
   const { canPinFooter } = useTextFit();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const staysAtEnd = useIsKeyboardVisible() || hasFieldError;
   const scrollRef = useRef(null);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const overflowHeight = Math.max(0, Math.floor(contentHeight - viewportHeight));
 
   useEffect(() => {
-    if (isKeyboardVisible && overflowHeight > 0) scrollRef.current.scrollToEnd();
-  }, [isKeyboardVisible, overflowHeight]);
+    if (staysAtEnd && overflowHeight > 0) scrollRef.current.scrollToEnd();
+  }, [overflowHeight, staysAtEnd]);
 
+  // Yoga, unlike CSS, stretches a content-sized parent to its limit around a growing child.
+  const growStyle = { flexGrow: fillsHeight ? 1 : 0 };
   const borderTopColor = overflowHeight > 0 ? colors.border : "transparent";
 
   return (
@@ -31,11 +34,12 @@ export function ScrollWithFooter({ footer, children }) {
       <ScrollView
         ref={scrollRef}
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, growStyle]}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        style={growStyle}
       >
         {children}
         {footer && !canPinFooter && <View style={styles.footer}>{footer}</View>}
@@ -48,7 +52,7 @@ export function ScrollWithFooter({ footer, children }) {
 }
 
 const styles = StyleSheet.create({
-  content: { ...CONTENT_COLUMN, flexGrow: 1, gap: 14, paddingBottom: 8, paddingTop: 6 },
+  content: { ...CONTENT_COLUMN, gap: 14, paddingBottom: 8, paddingTop: 6 },
   footer: { gap: 10 },
   pinned: { ...CONTENT_COLUMN, borderTopWidth: 1, paddingBottom: 12, paddingTop: 9 },
 });

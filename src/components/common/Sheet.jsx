@@ -17,7 +17,7 @@ import Animated, {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTheme } from "@/providers/ThemeProvider";
-import { MAX_CONTENT_WIDTH, MOTION, RADIUS, TOUCH_TARGET } from "@/theme/layout";
+import { GUTTER, MAX_CONTENT_WIDTH, MOTION, RADIUS, TOUCH_TARGET } from "@/theme/layout";
 
 import { BottomInset } from "./BottomInset";
 
@@ -88,13 +88,13 @@ export function Sheet({ onClose, children }) {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.overlay, { backgroundColor: colors.scrim, paddingTop: top }]}
+        style={[styles.overlay, { backgroundColor: colors.scrim }]}
       >
         <Pressable
           role="button"
           aria-label={t("common.dismiss")}
           onPress={onClose}
-          style={styles.backdrop}
+          style={[styles.backdrop, { minHeight: Math.max(TOUCH_TARGET, top + GUTTER) }]}
         />
         <SheetPanel isOpen={isOpen} onClose={onClose}>
           {lastChildren}
@@ -106,7 +106,7 @@ export function Sheet({ onClose, children }) {
 
 const styles = StyleSheet.create({
   overlay: { flex: 1 },
-  backdrop: { flexGrow: 1, minHeight: TOUCH_TARGET },
+  backdrop: { flexGrow: 1 },
   panel: {
     alignSelf: "center",
     borderTopLeftRadius: RADIUS.sheet,

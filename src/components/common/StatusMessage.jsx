@@ -1,27 +1,22 @@
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 
 import { AppText } from "./AppText";
 import { IconTile } from "./IconTile";
+import { useTextFit } from "./useTextFit";
 
 /** A centred, announced explanation of an empty, blocked or failed state. */
-export function StatusMessage({ icon, tone, title, body, isProminent, children }) {
-  const isCompact = useIsCompactHeight();
+export function StatusMessage({ icon, tone, title, body, isProminent, style, children }) {
+  const { isShort } = useTextFit();
   useAnnouncement([title, body].filter(Boolean).join("\n"));
 
   return (
-    <View style={styles.message}>
-      <IconTile
-        icon={icon}
-        tone={tone}
-        size={isCompact ? "medium" : "large"}
-        isRound={isProminent}
-      />
+    <View style={[styles.message, style]}>
+      <IconTile icon={icon} tone={tone} size={isShort ? "medium" : "large"} isRound={isProminent} />
       <AppText
         role="heading"
-        variant={isProminent && !isCompact ? "display" : "title"}
+        variant={isProminent && !isShort ? "display" : "title"}
         align="center"
         style={styles.title}
       >

@@ -11,7 +11,7 @@ export function TextButton({ label, icon, onPress, isDisabled }) {
 
   return (
     <Touchable disabled={Boolean(isDisabled)} onPress={() => onPress()} style={styles.button}>
-      {icon && <Icon name={icon} size={16} color={color} />}
+      {icon && <Icon isInline name={icon} size={16} color={color} />}
       <AppText variant={isDisabled ? "secondary" : "bodyStrong"} color={color}>
         {label}
       </AppText>

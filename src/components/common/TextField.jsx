@@ -7,10 +7,12 @@ import { MAX_FONT_SCALE, TEXT_STYLES } from "@/theme/typography";
 
 import { AppText } from "./AppText";
 import { Notice } from "./Notice";
+import { useTextFit } from "./useTextFit";
 
 /** A labelled input with its error beneath. `prefix` is drawn inside the border, before the text. */
 export function TextField({ label, errorText, prefix, ...inputProps }) {
   const { colors, scheme } = useTheme();
+  const { isVeryNarrow } = useTextFit();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.brand : colors.inputBorder;
   const borderColor = errorText ? colors.danger : validBorderColor;
@@ -20,7 +22,13 @@ export function TextField({ label, errorText, prefix, ...inputProps }) {
       <AppText aria-hidden variant="label" color="textSecondary" style={styles.label}>
         {label}
       </AppText>
-      <View style={[styles.box, { backgroundColor: colors.surface, borderColor }]}>
+      <View
+        style={[
+          styles.box,
+          !isVeryNarrow && styles.row,
+          { backgroundColor: colors.surface, borderColor },
+        ]}
+      >
         {prefix}
         <TextInput
           aria-label={label}
@@ -30,7 +38,7 @@ export function TextField({ label, errorText, prefix, ...inputProps }) {
           onFocus={() => setIsFocused(true)}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.brand}
-          style={[styles.input, { color: colors.textPrimary }]}
+          style={[styles.input, !isVeryNarrow && styles.rowInput, { color: colors.textPrimary }]}
           {...inputProps}
         />
       </View>
@@ -42,15 +50,11 @@ export function TextField({ label, errorText, prefix, ...inputProps }) {
 const styles = StyleSheet.create({
   field: { gap: 8 },
   label: { paddingHorizontal: 4 },
-  box: {
-    alignItems: "center",
-    borderRadius: RADIUS.button,
-    borderWidth: 1.5,
-    flexDirection: "row",
-  },
+  box: { borderRadius: RADIUS.button, borderWidth: 1.5 },
+  row: { alignItems: "center", flexDirection: "row" },
+  rowInput: { flex: 1 },
   input: {
     ...TEXT_STYLES.input,
-    flex: 1,
     minHeight: BUTTON_HEIGHT,
     minWidth: 0,
     outlineStyle: "solid",

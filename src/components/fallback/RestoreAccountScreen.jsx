@@ -4,6 +4,7 @@ import { LoadFailure } from "@/components/common/LoadFailure";
 import { Page } from "@/components/common/Page";
 import { Skeleton } from "@/components/common/Skeleton";
 import { SignOutButton } from "@/components/settings/SignOut";
+import { Wordmark } from "@/components/sign-in/Wordmark";
 import { useLoadAttempt } from "@/hooks/useLoadAttempt";
 import { usePolling } from "@/hooks/usePolling";
 import { useProfileStore } from "@/providers/appContext";
@@ -18,6 +19,7 @@ export function RestoreAccountScreen() {
 
   return (
     <Page footer={error && <SignOutButton />}>
+      <Wordmark />
       {error ? (
         <LoadFailure title={t("wallet.loadFailed")} error={error} onRetry={attemptLoad} />
       ) : (

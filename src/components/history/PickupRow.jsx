@@ -6,25 +6,23 @@ import { AppText } from "@/components/common/AppText";
 import { Chip } from "@/components/common/Chip";
 import { ListCell } from "@/components/common/ListCell";
 import { useTextFit } from "@/components/common/useTextFit";
+import { ChildNames } from "@/components/pass/ChildNames";
 import { PassTile } from "@/components/pass/PassTile";
-import { formatChildNames } from "@/features/passes/childNames";
 import { PASS_TYPE_KEYS } from "@/features/passes/passText";
 import { useDateFormatter } from "@/providers/LocaleProvider";
 
 export const PickupRow = memo(function PickupRow({ pickup, isFirst, isLast }) {
   const { t } = useTranslation();
   const { formatTime } = useDateFormatter();
-  const { hasRoomForRowIcons } = useTextFit();
+  const { isNarrow, isVeryNarrow } = useTextFit();
 
   return (
     <ListCell isFirst={isFirst} isLast={isLast}>
       <View accessible style={styles.row}>
-        {hasRoomForRowIcons && <PassTile type={pickup.passType} />}
+        {!isVeryNarrow && <PassTile type={pickup.passType} />}
         <View style={styles.details}>
-          <View style={styles.titleRow}>
-            <AppText variant="heading" style={styles.names}>
-              {formatChildNames(pickup.children)}
-            </AppText>
+          <View style={!isNarrow && styles.titleRow}>
+            <ChildNames record={pickup} />
             <AppText variant="secondaryStrong">
               {formatTime(Date.parse(pickup.at), { timeZone: pickup.schoolTimezone })}
             </AppText>
@@ -57,7 +55,11 @@ export const PickupRow = memo(function PickupRow({ pickup, isFirst, isLast }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 12, paddingHorizontal: 16, paddingVertical: 13 },
   details: { flex: 1 },
-  titleRow: { alignItems: "baseline", columnGap: 10, flexDirection: "row", flexWrap: "wrap" },
-  names: { flexBasis: 140, flexGrow: 1 },
+  titleRow: {
+    alignItems: "baseline",
+    columnGap: 10,
+    flexDirection: "row",
+    justifyContent: "space-between",
+  },
   flags: { alignItems: "center", flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 6 },
 });

@@ -2,13 +2,12 @@ import { Tabs } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/common/AppText";
+import { BarText } from "@/components/common/BarText";
 import { Icon } from "@/components/common/Icon";
 import { Touchable } from "@/components/common/Touchable";
 import { usePendingLink } from "@/features/invitations/hooks/usePendingLink";
 import { usePushMessages } from "@/features/push/hooks/usePushMessages";
 import { useTheme } from "@/providers/ThemeProvider";
-import { MAX_BAR_FONT_SCALE } from "@/theme/typography";
 
 const TABS = {
   index: { icon: "credit-card", labelKey: "wallet.title" },
@@ -39,15 +38,9 @@ function BottomTabs({ state, navigation, insets }) {
             style={styles.tab}
           >
             <Icon name={TABS[route.name].icon} size={24} color={color} />
-            <AppText
-              variant="captionStrong"
-              color={color}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              numberOfLines={1}
-            >
+            <BarText variant="captionStrong" color={color}>
               {t(TABS[route.name].labelKey)}
-            </AppText>
+            </BarText>
           </Touchable>
         );
       })}

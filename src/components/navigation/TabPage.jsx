@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppText } from "@/components/common/AppText";
+import { BarText } from "@/components/common/BarText";
 import { useTextFit } from "@/components/common/useTextFit";
 import { useTheme } from "@/providers/ThemeProvider";
-import { CONTENT_COLUMN } from "@/theme/layout";
+import { CONTENT_COLUMN, TOUCH_TARGET } from "@/theme/layout";
 
 /** The contentContainerStyle of a tab's list. */
 export const TAB_LIST_STYLE = { ...CONTENT_COLUMN, flexGrow: 1, paddingBottom: 16 };
@@ -13,21 +13,23 @@ export const TAB_LIST_STYLE = { ...CONTENT_COLUMN, flexGrow: 1, paddingBottom: 1
 export function TabPage({ title, status, actions, notice, children }) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const { hasRoomForRowIcons } = useTextFit();
+  const { isNarrow } = useTextFit();
 
   return (
     <View style={[styles.page, { backgroundColor: colors.background, paddingTop: top }]}>
       <View style={styles.header}>
-        <View style={styles.titleRow}>
-          <View style={styles.titles}>
-            <AppText role="heading" variant="display" adjustsFontSizeToFit numberOfLines={1}>
-              {title}
-            </AppText>
-            {hasRoomForRowIcons && status}
+        <View>
+          <View style={[styles.titleRow, !isNarrow && styles.tallTitleRow]}>
+            <View style={styles.titles}>
+              <BarText role="heading" variant="display">
+                {title}
+              </BarText>
+              {!isNarrow && status}
+            </View>
+            {actions}
           </View>
-          {actions}
+          {isNarrow && status}
         </View>
-        {!hasRoomForRowIcons && status}
         {notice}
       </View>
       {children}
@@ -38,6 +40,7 @@ export function TabPage({ title, status, actions, notice, children }) {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   header: { ...CONTENT_COLUMN, gap: 8, paddingVertical: 8 },
-  titleRow: { alignItems: "center", flexDirection: "row", gap: 10, minHeight: 58 },
+  titleRow: { alignItems: "center", flexDirection: "row", gap: 10, minHeight: TOUCH_TARGET },
+  tallTitleRow: { minHeight: 58 },
   titles: { flex: 1 },
 });

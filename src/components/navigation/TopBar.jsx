@@ -1,14 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/common/AppText";
+import { BarText } from "@/components/common/BarText";
 import { IconButton } from "@/components/common/IconButton";
 import { CONTENT_COLUMN, TOUCH_TARGET } from "@/theme/layout";
-import { MAX_BAR_FONT_SCALE } from "@/theme/typography";
 
 import { closeScreen } from "./navigation";
 
-export function TopBar({ title, isModal, action, passStyle, onBack = closeScreen }) {
+export function TopBar({ title, subtitle, isModal, action, passStyle, onBack = closeScreen }) {
   const { t } = useTranslation();
 
   return (
@@ -19,17 +18,18 @@ export function TopBar({ title, isModal, action, passStyle, onBack = closeScreen
         passStyle={passStyle}
         onPress={onBack}
       />
-      {title && (
-        <AppText
-          role="heading"
-          variant="button"
-          color={passStyle?.text}
-          align="center"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {title}
-        </AppText>
-      )}
+      <View style={styles.titles}>
+        {title && (
+          <BarText role="heading" variant="button" color={passStyle?.text} align="center">
+            {title}
+          </BarText>
+        )}
+        {subtitle && (
+          <BarText variant="caption" color={passStyle?.text} align="center">
+            {subtitle}
+          </BarText>
+        )}
+      </View>
       <View style={styles.action}>{action}</View>
     </View>
   );
@@ -41,8 +41,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     flexDirection: "row",
     gap: 8,
-    justifyContent: "space-between",
     paddingVertical: 6,
   },
+  titles: { flex: 1 },
   action: { width: TOUCH_TARGET },
 });

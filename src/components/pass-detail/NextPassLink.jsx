@@ -4,9 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
 import { Touchable } from "@/components/common/Touchable";
+import { summarizeChildren } from "@/components/pass/summarizeChildren";
 import { RADIUS, TOUCH_TARGET } from "@/theme/layout";
-
-import { summarizeChildren } from "./summarizeChildren";
 
 export function NextPassLink({ pass, passStyle, onPress }) {
   const { t } = useTranslation();
@@ -17,7 +16,13 @@ export function NextPassLink({ pass, passStyle, onPress }) {
         <AppText variant="caption" color={passStyle.text}>
           {t("gate.alsoAtSchool")}
         </AppText>
-        <AppText variant="heading" color={passStyle.text} numberOfLines={1}>
+        <AppText
+          variant="heading"
+          color={passStyle.text}
+          adjustsFontSizeToFit
+          minimumFontScale={0.6}
+          numberOfLines={1}
+        >
           {summarizeChildren(pass.children, t)}
         </AppText>
       </View>
@@ -31,5 +36,11 @@ export function NextPassLink({ pass, passStyle, onPress }) {
 const styles = StyleSheet.create({
   link: { alignItems: "center", flexDirection: "row", gap: 12, minHeight: TOUCH_TARGET },
   text: { flex: 1 },
-  arrow: { borderRadius: RADIUS.pill, padding: 10 },
+  arrow: {
+    alignItems: "center",
+    borderRadius: RADIUS.pill,
+    height: 40,
+    justifyContent: "center",
+    width: 40,
+  },
 });

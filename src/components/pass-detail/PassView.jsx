@@ -1,20 +1,17 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
-import { IconButton } from "@/components/common/IconButton";
-import { TopBar } from "@/components/navigation/TopBar";
 import { useOfflineText } from "@/components/pass/useOfflineText";
 import { useNowMs } from "@/features/clock/hooks/useNowMs";
 import { getPassDisplayState, isEndedState } from "@/features/passes/displayState";
 import { useGateDisplay } from "@/features/passes/hooks/useGateDisplay";
 import { useNextPass } from "@/features/passes/hooks/useNextPass";
 import { usePassSecret } from "@/features/passes/hooks/usePassSecret";
-import { PASS_TYPE_KEYS } from "@/features/passes/passText";
 import { SECOND_MS } from "@/lib/time/durations";
 import { getPassStyle } from "@/theme/passStyles";
 
 import { GateFooter } from "./GateFooter";
+import { GateHeader } from "./GateHeader";
 import { GatePage } from "./GatePage";
 import { PassSheet } from "./PassSheet";
 import { QrTicket } from "./QrTicket";
@@ -23,7 +20,6 @@ import { Ticket } from "./Ticket";
 import { UnavailableNotice } from "./UnavailableNotice";
 
 export function PassView({ pass }) {
-  const { t } = useTranslation();
   const nowMs = useNowMs(SECOND_MS);
   const { secret, error: secretError, attemptLoad } = usePassSecret(pass);
   const nextPass = useNextPass(pass, nowMs);
@@ -38,17 +34,8 @@ export function PassView({ pass }) {
   useGateDisplay(isUsable);
 
   const openNextPass = () => router.setParams({ passId: nextPass.id });
-  const infoButton = (
-    <IconButton
-      icon="info"
-      label={t("gate.infoTitle")}
-      passStyle={passStyle}
-      onPress={() => setIsInfoOpen(true)}
-    />
-  );
-
   const header = (
-    <TopBar title={t(PASS_TYPE_KEYS[pass.type].label)} passStyle={passStyle} action={infoButton} />
+    <GateHeader pass={pass} passStyle={passStyle} onOpenInfo={() => setIsInfoOpen(true)} />
   );
   const footer = (offlineText || nextPass) && (
     <GateFooter

@@ -7,12 +7,12 @@ import { Card } from "@/components/common/Card";
 import { LabeledValue } from "@/components/common/LabeledValue";
 import { SheetContent } from "@/components/common/SheetContent";
 import { StatusMessage } from "@/components/common/StatusMessage";
+import { summarizeChildren } from "@/components/pass/summarizeChildren";
 import { formatChildNames } from "@/features/passes/childNames";
 import { useAppContext } from "@/providers/appContext";
 import { useDateFormatter } from "@/providers/LocaleProvider";
 
 import { CallSchoolButton } from "./SchoolButtons";
-import { summarizeChildren } from "./summarizeChildren";
 
 function PickupConfirmed({ pickup, pass, nextPass, onNextPass, onClose }) {
   const { t } = useTranslation();

@@ -39,6 +39,7 @@ export function RotatingQr({ pass, secret, nowMs, qrSize, ringColor }) {
   const { t } = useTranslation();
   // Unmounting discards the payload, so an outdated QR cannot show on return to the screen.
   const isVisible = useIsScreenVisible();
+  const align = secret ? undefined : "center";
 
   return (
     <View style={styles.section}>
@@ -55,9 +56,11 @@ export function RotatingQr({ pass, secret, nowMs, qrSize, ringColor }) {
       </View>
       <View style={styles.caption}>
         {secret && <CountdownRing secondsLeft={getSecondsLeftInWindow(nowMs)} color={ringColor} />}
-        <View style={[styles.captionText, !secret && styles.centered]}>
-          <AppText variant="bodyStrong">{secret ? t("gate.show") : t("gate.updating")}</AppText>
-          <AppText variant="secondary" color="textSecondary">
+        <View style={styles.captionText}>
+          <AppText variant="bodyStrong" align={align}>
+            {secret ? t("gate.show") : t("gate.updating")}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary" align={align}>
             {secret ? t("gate.renews") : t("gate.updatingHint")}
           </AppText>
         </View>
@@ -77,5 +80,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
   },
   captionText: { flexShrink: 1 },
-  centered: { alignItems: "center" },
 });

@@ -21,7 +21,7 @@ export function UnavailableNotice({ pass, displayState, nowMs, onRetry }) {
 
   return (
     <View style={styles.notice}>
-      <StatusMessage {...SYMBOLS[displayState]} {...reason} />
+      <StatusMessage {...SYMBOLS[displayState]} {...reason} style={styles.message} />
       {displayState === "secretMissing" && <RetryButton onRetry={onRetry} />}
       <CallSchoolButton school={pass.school} variant="secondary" />
     </View>
@@ -29,5 +29,6 @@ export function UnavailableNotice({ pass, displayState, nowMs, onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: 10, paddingBottom: 8, paddingHorizontal: 20, paddingTop: 32 },
+  notice: { gap: 10, paddingBottom: 8, paddingHorizontal: 20, paddingTop: 24 },
+  message: { flexGrow: 0 },
 });

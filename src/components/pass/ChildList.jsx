@@ -10,7 +10,7 @@ import { RADIUS } from "@/theme/layout";
 export function ChildAvatar({ text }) {
   const { colors } = useTheme();
 
-  if (!useTextFit().hasRoomForRowIcons) return null;
+  if (useTextFit().isNarrow) return null;
   return (
     <View aria-hidden style={[styles.avatar, { backgroundColor: colors.surfaceMuted }]}>
       <AppText variant="button" allowFontScaling={false}>

@@ -5,7 +5,7 @@ import { Ellipse, Path, Svg } from "react-native-svg";
 
 import { AppText } from "@/components/common/AppText";
 import { Chip } from "@/components/common/Chip";
-import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
+import { useTextFit } from "@/components/common/useTextFit";
 import { useTheme } from "@/providers/ThemeProvider";
 
 const WIDTH = 300;
@@ -17,7 +17,7 @@ const MASK_PATH = "M-2 -2H302V402H-2Z M12 200a138 188 0 1 0 276 0a138 188 0 1 0 
 export function OvalGuide({ title, body, hasTips, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isCompact = useIsCompactHeight();
+  const { isShort } = useTextFit();
   const [scale, setScale] = useState(1);
 
   function fitOval({ nativeEvent: { layout } }) {
@@ -26,7 +26,7 @@ export function OvalGuide({ title, body, hasTips, children }) {
 
   return (
     <View style={styles.guide}>
-      <AppText role="heading" variant={isCompact ? "title" : "display"} align="center">
+      <AppText role="heading" variant={isShort ? "title" : "display"} align="center">
         {title}
       </AppText>
       <AppText color="textSecondary" align="center">
@@ -61,7 +61,13 @@ export function OvalGuide({ title, body, hasTips, children }) {
 
 const styles = StyleSheet.create({
   guide: { flexGrow: 1, gap: 10, paddingTop: 8 },
-  ovalArea: { alignItems: "center", flexGrow: 1, justifyContent: "center", minHeight: 190 },
+  ovalArea: {
+    alignItems: "center",
+    flexGrow: 1,
+    justifyContent: "center",
+    marginVertical: 4,
+    minHeight: 190,
+  },
   oval: { padding: 4, position: "absolute" },
   window: { flex: 1, overflow: "hidden" },
   tips: { flexDirection: "row", flexWrap: "wrap", gap: 8, justifyContent: "center" },

@@ -20,11 +20,11 @@ export function MenuItem({
   trailing = CHEVRON,
   ...touchableProps
 }) {
-  const { hasRoomForRowIcons } = useTextFit();
+  const { isVeryNarrow } = useTextFit();
 
   return (
     <Touchable {...touchableProps} style={styles.row}>
-      {hasRoomForRowIcons && (leading ?? <IconTile icon={icon} tone={tone} />)}
+      {!isVeryNarrow && (leading ?? <IconTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
         <View style={styles.titles}>
           <AppText variant="bodyStrong" color={tone === "danger" ? "danger" : "textPrimary"}>

@@ -13,6 +13,7 @@ import { showToast } from "@/components/common/Toasts";
 import { TAB_LIST_STYLE } from "@/components/navigation/TabPage";
 import { TopBar } from "@/components/navigation/TopBar";
 import { PassTile } from "@/components/pass/PassTile";
+import { summarizeChildren } from "@/components/pass/summarizeChildren";
 import { useNowMs } from "@/features/clock/hooks/useNowMs";
 import { formatChildNames } from "@/features/passes/childNames";
 import { isEndedState } from "@/features/passes/displayState";
@@ -69,8 +70,8 @@ export function RemovePassScreen() {
       <ListCell isFirst={!rows[index - 1].pass} isLast={!rows[index + 1]?.pass}>
         <MenuItem
           leading={<PassTile type={pass.type} isEnded={isEndedState(availability)} />}
-          title={formatChildNames(pass.children)}
-          subtitle={`${t(PASS_TYPE_KEYS[pass.type].label)} · ${getStatusText(pass, availability, textContext)}`}
+          title={summarizeChildren(pass.children, t)}
+          subtitle={`${t(PASS_TYPE_KEYS[pass.type].label)}\n${getStatusText(pass, availability, textContext)}`}
           trailing={<Icon name="trash-2" color="danger" />}
           onPress={() => setSelectedRow(row)}
         />

@@ -12,12 +12,12 @@ import { ErrorNotice, Notice } from "@/components/common/Notice";
 import { OfflineNotice } from "@/components/common/OfflineNotice";
 import { Page } from "@/components/common/Page";
 import { TextButton } from "@/components/common/TextButton";
+import { useTextFit } from "@/components/common/useTextFit";
 import { closeScreen } from "@/components/navigation/navigation";
 import { ROUTES } from "@/config/routes";
 import { formatPhone } from "@/features/auth/phoneNumber";
 import { CODE_LENGTH } from "@/features/auth/signInCode";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
-import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
 import { useConnectionStore, useSignInStore } from "@/providers/appContext";
 
@@ -35,18 +35,18 @@ function CodeError({ error }) {
 
 function CodeIntro({ phone }) {
   const { t } = useTranslation();
-  const isCompact = useIsCompactHeight();
+  const { isShort, isVeryNarrow } = useTextFit();
   const isKeyboardVisible = useIsKeyboardVisible();
   const changePhone = () => closeScreen(ROUTES.signIn);
 
   return (
     <>
       <IconButton icon="chevron-left" label={t("common.back")} onPress={changePhone} />
-      {!isCompact && !isKeyboardVisible && <IconTile icon="message-square" size="large" />}
+      {!isShort && !isKeyboardVisible && <IconTile icon="message-square" size="large" />}
       <TwoToneTitle firstLine={t("code.titleFirst")} secondLine={t("code.titleSecond")} />
       <View>
         <AppText color="textSecondary">{t("code.sentTo")}</AppText>
-        <View style={styles.phoneRow}>
+        <View style={[styles.phoneRow, !isVeryNarrow && styles.tightRow]}>
           <AppText variant="bodyStrong">{formatPhone(phone)}</AppText>
           <TextButton label={t("code.change")} onPress={changePhone} />
         </View>
@@ -79,6 +79,7 @@ export function CodeScreen() {
 
   if (!phone) return <Redirect href={ROUTES.signIn} />;
 
+  const error = submit.error ?? resend.error;
   const footer = (
     <>
       <OfflineNotice text={t("code.offline")} />
@@ -92,10 +93,10 @@ export function CodeScreen() {
   );
 
   return (
-    <Page footer={footer}>
+    <Page footer={footer} hasFieldError={error !== null}>
       <CodeIntro phone={phone} />
       <CodeField value={code} isRejected={isRejected} onChange={changeCode} />
-      <CodeError error={submit.error ?? resend.error} />
+      <CodeError error={error} />
       <ResendButton isBusy={resend.isPending} isDisabled={!hasNetwork} onPress={resend.run} />
     </Page>
   );
@@ -107,6 +108,7 @@ const styles = StyleSheet.create({
     columnGap: 14,
     flexDirection: "row",
     flexWrap: "wrap",
-    marginVertical: -10,
   },
+  // The touch target of "Change" is taller than its text.
+  tightRow: { marginVertical: -10 },
 });

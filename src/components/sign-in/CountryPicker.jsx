@@ -6,12 +6,16 @@ import { AppText } from "@/components/common/AppText";
 import { OptionRow } from "@/components/common/OptionRow";
 import { SheetHeader } from "@/components/common/SheetContent";
 import { TextField } from "@/components/common/TextField";
+import { useTextFit } from "@/components/common/useTextFit";
 import { searchCountries } from "@/features/auth/countries";
+import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
 import { GUTTER } from "@/theme/layout";
 
 export function CountryPicker({ selectedCode, onSelect, onClose }) {
   const { t, i18n } = useTranslation();
   const { height } = useWindowDimensions();
+  const { isShort } = useTextFit();
+  const hasRoomForHeader = !(useIsKeyboardVisible() && isShort);
   const [query, setQuery] = useState("");
   const matches = searchCountries(query, i18n.language);
   const countries = [
@@ -22,7 +26,7 @@ export function CountryPicker({ selectedCode, onSelect, onClose }) {
   return (
     <View style={[styles.picker, { height }]}>
       <View style={styles.search}>
-        <SheetHeader title={t("signIn.countryTitle")} onClose={onClose} />
+        {hasRoomForHeader && <SheetHeader title={t("signIn.countryTitle")} onClose={onClose} />}
         <TextField
           label={t("signIn.countrySearch")}
           autoCorrect={false}

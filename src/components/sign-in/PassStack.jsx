@@ -20,7 +20,7 @@ const CARD_OFFSET = 38;
 const CARD_HEIGHT = 136;
 const STACK_HEIGHT = CARD_HEIGHT + CARD_OFFSET * (CARDS.length - 1);
 const STACK_MARGIN = 24;
-const MIN_SCALE = 0.55;
+const MIN_SCALE = 0.5;
 
 function StackedCard({ type, rotate, index }) {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import { Icon } from "@/components/common/Icon";
 import { Sheet } from "@/components/common/Sheet";
 import { TextField } from "@/components/common/TextField";
 import { Touchable } from "@/components/common/Touchable";
+import { useTextFit } from "@/components/common/useTextFit";
 import { getCountry } from "@/features/auth/countries";
 import { updatePhoneInput } from "@/features/auth/phoneNumber";
 import { useTheme } from "@/providers/ThemeProvider";
@@ -17,6 +18,8 @@ import { CountryPicker } from "./CountryPicker";
 function CountryButton({ countryCode, onPress }) {
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
+  // On a very narrow screen, TextField puts this button above the number.
+  const { isVeryNarrow } = useTextFit();
   const { name, flag, prefix } = getCountry(countryCode, i18n.language);
 
   return (
@@ -27,7 +30,9 @@ function CountryButton({ countryCode, onPress }) {
     >
       <AppText variant="input">{`${flag} ${prefix}`}</AppText>
       <Icon name="chevron-down" size={18} />
-      <View style={[styles.separator, { backgroundColor: colors.inputBorder }]} />
+      {!isVeryNarrow && (
+        <View style={[styles.separator, { backgroundColor: colors.inputBorder }]} />
+      )}
     </Touchable>
   );
 }

@@ -10,6 +10,7 @@ import { TwoToneTitle } from "@/components/common/Headings";
 import { Notice } from "@/components/common/Notice";
 import { OfflineNotice } from "@/components/common/OfflineNotice";
 import { Page } from "@/components/common/Page";
+import { useTextFit } from "@/components/common/useTextFit";
 import { ROUTES } from "@/config/routes";
 import { createPhoneInput, parsePhoneInput } from "@/features/auth/phoneNumber";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
@@ -43,7 +44,8 @@ export function SignInScreen() {
   const { t } = useTranslation();
   const sendCode = useSignInStore((state) => state.sendCode);
   const hasNetwork = useConnectionStore((state) => state.hasNetwork);
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const { isVeryNarrow } = useTextFit();
+  const hasRoomForHint = !useIsKeyboardVisible() && !isVeryNarrow;
   const [phoneInput, setPhoneInput] = useState(() => createPhoneInput(getLocales()[0].regionCode));
   const [isInvalid, setIsInvalid] = useState(false);
 
@@ -61,6 +63,9 @@ export function SignInScreen() {
     send.clearError();
   }
 
+  const errorText = isInvalid
+    ? t("signIn.invalidPhone")
+    : send.error && getErrorText(send.error, t);
   const footer = (
     <>
       <OfflineNotice text={t("signIn.offline")} />
@@ -70,7 +75,7 @@ export function SignInScreen() {
         isDisabled={!hasNetwork}
         onPress={send.run}
       />
-      {hasNetwork && !isKeyboardVisible && (
+      {hasNetwork && hasRoomForHint && (
         <AppText variant="caption" color="textSecondary" align="center">
           {t("signIn.sendHint")}
         </AppText>
@@ -79,7 +84,7 @@ export function SignInScreen() {
   );
 
   return (
-    <Page footer={footer}>
+    <Page footer={footer} hasFieldError={Boolean(errorText)}>
       <Wordmark />
       <SessionEndNotice />
       <PassStack />
@@ -92,7 +97,7 @@ export function SignInScreen() {
 
       <PhoneField
         value={phoneInput}
-        errorText={isInvalid ? t("signIn.invalidPhone") : send.error && getErrorText(send.error, t)}
+        errorText={errorText}
         onChange={changePhoneInput}
         onSubmit={() => hasNetwork && send.run()}
       />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
 import { Touchable } from "@/components/common/Touchable";
+import { useTextFit } from "@/components/common/useTextFit";
 import { getInvitationRoute } from "@/config/routes";
 import { useTheme } from "@/providers/ThemeProvider";
 import { RADIUS } from "@/theme/layout";
@@ -12,6 +13,7 @@ import { RADIUS } from "@/theme/layout";
 export function InvitationRow({ invitation }) {
   const { t } = useTranslation();
   const { tint, border } = useTheme().tones.brand;
+  const { isNarrow } = useTextFit();
 
   return (
     <Touchable
@@ -25,9 +27,11 @@ export function InvitationRow({ invitation }) {
           {t("wallet.invitationFrom", { name: invitation.pass.issuerName })}
         </AppText>
       </View>
-      <AppText variant="secondaryStrong" color="brand">
-        {t("wallet.viewInvitation")}
-      </AppText>
+      {!isNarrow && (
+        <AppText variant="secondaryStrong" color="brand">
+          {t("wallet.viewInvitation")}
+        </AppText>
+      )}
       <Icon name="chevron-right" color="brand" />
     </Touchable>
   );

@@ -7,6 +7,7 @@ import { Icon } from "@/components/common/Icon";
 import { IconText } from "@/components/common/IconText";
 import { Touchable } from "@/components/common/Touchable";
 import { ChildAvatar } from "@/components/pass/ChildList";
+import { ChildNames } from "@/components/pass/ChildNames";
 import { PassBand } from "@/components/pass/PassBand";
 import { getPassRoute } from "@/config/routes";
 import { formatChildNames, getChildInitial } from "@/features/passes/childNames";
@@ -76,7 +77,7 @@ export function PassCard({ pass, availability, nowMs }) {
               text={children.length === 1 ? getChildInitial(children[0]) : children.length}
             />
             <View style={styles.names}>
-              <AppText variant="heading">{names}</AppText>
+              <ChildNames record={pass} />
               <AppText variant="secondary" color="textSecondary">
                 {school.name}
               </AppText>

@@ -45,7 +45,7 @@ export function WalletFilters({ filter, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -GUTTER },
+  scroller: { flexGrow: 0, marginHorizontal: -GUTTER },
   row: { flexDirection: "row", gap: 8, paddingHorizontal: GUTTER },
   target: { justifyContent: "center", minHeight: TOUCH_TARGET },
   pill: { borderRadius: RADIUS.pill, borderWidth: 1, paddingHorizontal: 17, paddingVertical: 9 },
