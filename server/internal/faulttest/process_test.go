@@ -9,7 +9,6 @@ import (
 	"os/exec"
 	"path/filepath"
 	"regexp"
-	"strconv"
 	"sync"
 	"syscall"
 	"testing"
@@ -93,9 +92,7 @@ func (p *serverProcess) waitForURL(t *testing.T, serverName string) string {
 func (p *serverProcess) readMetric(t *testing.T, series string) float64 {
 	t.Helper()
 	response := (&servertest.Client{URL: p.waitForURL(t, "metrics")}).SendUnvalidated(t, http.MethodGet, "/metrics", nil)
-	submatches := regexp.MustCompile(`(?m)^` + regexp.QuoteMeta(series) + ` (.+)$`).FindSubmatch(response.Body)
-	require.NotNil(t, submatches, "the metrics lack %s", series)
-	value, err := strconv.ParseFloat(string(submatches[1]), 64)
+	value, err := servertest.ParseMetric(response.Body, series)
 	require.NoError(t, err)
 	return value
 }

@@ -40,6 +40,8 @@ func StartAPNsServer(t testing.TB, now func() time.Time) *APNsServer {
 	t.Helper()
 	privateKey, err := ecdsa.GenerateKey(elliptic.P256(), rand.Reader)
 	require.NoError(t, err)
+	privateKeyPEM, err := EncodePrivateKeyPEM(privateKey)
+	require.NoError(t, err)
 	server := &APNsServer{publicKey: &privateKey.PublicKey, now: now}
 	mux := http.NewServeMux()
 	mux.HandleFunc("POST /3/device/{deviceToken}", func(writer http.ResponseWriter, request *http.Request) {
@@ -48,7 +50,7 @@ func StartAPNsServer(t testing.TB, now func() time.Time) *APNsServer {
 		}
 	})
 	server.startListening(t, mux)
-	server.Settings = config.APNs{PrivateKeyPEM: encodePrivateKeyPEM(t, privateKey), KeyID: apnsKeyID, URL: server.url}
+	server.Settings = config.APNs{PrivateKeyPEM: privateKeyPEM, KeyID: apnsKeyID, URL: server.url}
 	return server
 }
 

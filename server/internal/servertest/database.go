@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
+	"fmt"
 	"net/url"
 	"os"
 	"strings"
@@ -18,47 +19,63 @@ import (
 
 const maxConnectionsPerStore = 6
 
-// GetRedisURL returns REDIS_URL, or the address of a local Redis.
-func GetRedisURL() string {
-	return cmp.Or(os.Getenv("REDIS_URL"), "redis://localhost:6379/0")
-}
-
 // buildDatabaseURL keeps the host and credentials of DATABASE_URL and replaces its database.
-func buildDatabaseURL(t testing.TB, databaseName string) string {
-	t.Helper()
+func buildDatabaseURL(databaseName string) (string, error) {
 	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://localhost:5432/hometime_dev?sslmode=disable"))
-	require.NoError(t, err, "DATABASE_URL")
+	if err != nil {
+		return "", fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
 	databaseURL.Path = "/" + databaseName
-	return databaseURL.String()
+	return databaseURL.String(), nil
 }
 
-func createNamedDatabase(t testing.TB) (name string) {
-	t.Helper()
-	name = "hometime_test_" + strings.ToLower(rand.Text())
-	require.NoError(t, ExecuteSQL(buildDatabaseURL(t, "postgres"), "CREATE DATABASE "+name),
-		"the tests need PostgreSQL; set DATABASE_URL to its address")
-	return name
+func executeMaintenanceSQL(sql string) error {
+	maintenanceURL, err := buildDatabaseURL("postgres")
+	if err != nil {
+		return err
+	}
+	return ExecuteSQL(maintenanceURL, sql)
 }
 
-func dropDatabase(t testing.TB, name string) {
+// CreateNamedDatabase creates a database without tables, and returns its URL.
+func CreateNamedDatabase(name string) (databaseURL string, err error) {
+	if err := executeMaintenanceSQL("CREATE DATABASE " + name); err != nil {
+		return "", fmt.Errorf("PostgreSQL is required; set DATABASE_URL to its address: %w", err)
+	}
+	return buildDatabaseURL(name)
+}
+
+// DropDatabase drops a database and closes its connections.
+func DropDatabase(name string) error {
+	return executeMaintenanceSQL("DROP DATABASE " + name + " WITH (FORCE)")
+}
+
+type testDatabase struct {
+	name, url string
+}
+
+func createTestDatabase(t testing.TB) testDatabase {
 	t.Helper()
-	assert.NoError(t, ExecuteSQL(buildDatabaseURL(t, "postgres"), "DROP DATABASE "+name+" WITH (FORCE)"))
+	name := "hometime_test_" + strings.ToLower(rand.Text())
+	databaseURL, err := CreateNamedDatabase(name)
+	require.NoError(t, err)
+	return testDatabase{name: name, url: databaseURL}
 }
 
 // CreateEmptyDatabase creates a database without tables that is dropped when the test ends, and
 // returns its URL.
 func CreateEmptyDatabase(t testing.TB) string {
 	t.Helper()
-	name := createNamedDatabase(t)
-	t.Cleanup(func() { dropDatabase(t, name) })
-	return buildDatabaseURL(t, name)
+	database := createTestDatabase(t)
+	t.Cleanup(func() { assert.NoError(t, DropDatabase(database.name)) })
+	return database.url
 }
 
 // CreateDatabase returns the URL of a migrated database without rows, which no other test uses until
 // this one ends, and an open store.
 func CreateDatabase(t testing.TB) (databaseURL string, database *store.Store) {
 	t.Helper()
-	databaseURL = buildDatabaseURL(t, sharedDatabases.leaseDatabase(t))
+	databaseURL = sharedDatabases.leaseDatabase(t).url
 	require.NoError(t, ExecuteSQL(databaseURL, truncateTablesSQL))
 	database = OpenStore(t, databaseURL)
 	require.NoError(t, database.Migrate(t.Context()))
@@ -66,9 +83,9 @@ func CreateDatabase(t testing.TB) (databaseURL string, database *store.Store) {
 }
 
 // OpenStore opens a store that is closed when the test ends.
-func OpenStore(t testing.TB, databaseURL string) *store.Store {
+func OpenStore(t testing.TB, databaseURL string, options ...store.Option) *store.Store {
 	t.Helper()
-	database, err := store.Open(t.Context(), databaseURL, maxConnectionsPerStore)
+	database, err := store.Open(t.Context(), databaseURL, maxConnectionsPerStore, options...)
 	require.NoError(t, err)
 	t.Cleanup(database.Close)
 	return database

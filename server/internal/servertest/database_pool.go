@@ -3,6 +3,8 @@ package servertest
 import (
 	"sync"
 	"testing"
+
+	"github.com/stretchr/testify/assert"
 )
 
 const truncateTablesSQL = `
@@ -16,37 +18,37 @@ var sharedDatabases databasePool
 // databasePool passes the database of a finished test to the next parallel test, because each
 // DROP DATABASE forces a checkpoint. It drops its databases as soon as no test holds one.
 type databasePool struct {
-	mutex      sync.Mutex
-	idleNames  []string
-	leaseCount int
+	mutex         sync.Mutex
+	idleDatabases []testDatabase
+	leaseCount    int
 }
 
-// leaseDatabase returns the name of a database that is the test's until it ends.
-func (p *databasePool) leaseDatabase(t testing.TB) string {
+// leaseDatabase returns a database that is the test's until it ends.
+func (p *databasePool) leaseDatabase(t testing.TB) testDatabase {
 	t.Helper()
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	if len(p.idleNames) == 0 {
-		p.idleNames = []string{createNamedDatabase(t)}
+	if len(p.idleDatabases) == 0 {
+		p.idleDatabases = []testDatabase{createTestDatabase(t)}
 	}
-	name := p.idleNames[0]
-	p.idleNames = p.idleNames[1:]
+	database := p.idleDatabases[0]
+	p.idleDatabases = p.idleDatabases[1:]
 	p.leaseCount++
-	t.Cleanup(func() { p.releaseDatabase(t, name) })
-	return name
+	t.Cleanup(func() { p.releaseDatabase(t, database) })
+	return database
 }
 
-func (p *databasePool) releaseDatabase(t testing.TB, name string) {
+func (p *databasePool) releaseDatabase(t testing.TB, database testDatabase) {
 	t.Helper()
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	p.idleNames = append(p.idleNames, name)
+	p.idleDatabases = append(p.idleDatabases, database)
 	p.leaseCount--
 	if p.leaseCount > 0 {
 		return
 	}
-	for _, idleName := range p.idleNames {
-		dropDatabase(t, idleName)
+	for _, idleDatabase := range p.idleDatabases {
+		assert.NoError(t, DropDatabase(idleDatabase.name))
 	}
-	p.idleNames = nil
+	p.idleDatabases = nil
 }

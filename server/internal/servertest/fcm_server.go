@@ -54,6 +54,8 @@ func StartFCMServer(t testing.TB) *FCMServer {
 	t.Helper()
 	privateKey, err := generateServiceAccountKey()
 	require.NoError(t, err)
+	privateKeyPEM, err := EncodePrivateKeyPEM(privateKey)
+	require.NoError(t, err)
 	server := &FCMServer{publicKey: &privateKey.PublicKey}
 	mux := http.NewServeMux()
 	mux.HandleFunc("POST /token", server.issueAccessToken)
@@ -62,7 +64,7 @@ func StartFCMServer(t testing.TB) *FCMServer {
 
 	credentials, err := json.Marshal(map[string]string{
 		"type": "service_account", "project_id": fcmProjectID, "client_email": fcmClientEmail,
-		"private_key": encodePrivateKeyPEM(t, privateKey), "token_uri": server.url + "/token",
+		"private_key": privateKeyPEM, "token_uri": server.url + "/token",
 	})
 	require.NoError(t, err)
 	server.Settings = config.FCM{CredentialsJSON: string(credentials), URL: server.url}

@@ -2,6 +2,7 @@ package servertest
 
 import (
 	"bytes"
+	"errors"
 	"image"
 	"image/color"
 	"mime/multipart"
@@ -28,14 +29,22 @@ func EncodeJPEG(t testing.TB, width, height int) []byte {
 // BuildSelfieForm returns the multipart body of PUT /me/selfie for content.
 func BuildSelfieForm(t testing.TB, content []byte) (body []byte, contentType string) {
 	t.Helper()
+	body, contentType, err := EncodeSelfieForm(content)
+	require.NoError(t, err)
+	return body, contentType
+}
+
+// EncodeSelfieForm is BuildSelfieForm outside a test.
+func EncodeSelfieForm(content []byte) (body []byte, contentType string, err error) {
 	var form bytes.Buffer
 	writer := multipart.NewWriter(&form)
 	part, err := writer.CreateFormFile("selfie", "selfie.jpg")
-	require.NoError(t, err)
+	if err != nil {
+		return nil, "", err
+	}
 	_, err = part.Write(content)
-	require.NoError(t, err)
-	require.NoError(t, writer.Close())
-	return form.Bytes(), writer.FormDataContentType()
+	err = errors.Join(err, writer.Close())
+	return form.Bytes(), writer.FormDataContentType(), err
 }
 
 // PutSelfie uploads content as the selfie.

@@ -50,20 +50,25 @@ func (i *inbox[T]) countItems(recipient string) int {
 	return len(i.itemsByRecipient[recipient])
 }
 
-// waitForItem removes and returns the oldest item of recipient that isMatch accepts.
-func (i *inbox[T]) waitForItem(t testing.TB, recipient string, isMatch func(T) bool) T {
+// takeItem removes and returns the oldest item of recipient that isMatch accepts.
+func (i *inbox[T]) takeItem(recipient string, isMatch func(T) bool) (item T, isFound bool) {
+	i.mutex.Lock()
+	defer i.mutex.Unlock()
+	items := i.itemsByRecipient[recipient]
+	index := slices.IndexFunc(items, isMatch)
+	if index >= 0 {
+		item = items[index]
+		i.itemsByRecipient[recipient] = slices.Delete(items, index, index+1)
+	}
+	return item, index >= 0
+}
+
+// waitForItem repeats takeItem until it finds an item.
+func (i *inbox[T]) waitForItem(t testing.TB, recipient string, isMatch func(T) bool) (item T) {
 	t.Helper()
-	var item T
-	WaitUntil(t, "a message arrives for "+recipient, func() bool {
-		i.mutex.Lock()
-		defer i.mutex.Unlock()
-		items := i.itemsByRecipient[recipient]
-		index := slices.IndexFunc(items, isMatch)
-		if index >= 0 {
-			item = items[index]
-			i.itemsByRecipient[recipient] = slices.Delete(items, index, index+1)
-		}
-		return index >= 0
+	WaitUntil(t, "a message arrives for "+recipient, func() (isFound bool) {
+		item, isFound = i.takeItem(recipient, isMatch)
+		return isFound
 	})
 	return item
 }

@@ -12,8 +12,6 @@ import (
 	"sync/atomic"
 	"testing"
 
-	"github.com/stretchr/testify/require"
-
 	"hometime/server/internal/model"
 )
 
@@ -86,20 +84,26 @@ func (s *pushServer) WaitForRequest(t testing.TB) {
 func (s *pushServer) startListening(t testing.TB, handler http.Handler) {
 	t.Helper()
 	s.failures = map[string]*pushFailure{}
-	server := httptest.NewUnstartedServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+	server := NewHTTP2Server(func(writer http.ResponseWriter, request *http.Request) {
 		s.requestCount.Add(1)
 		s.pauseLock.RLock()
 		defer s.pauseLock.RUnlock()
 		if request.Context().Err() == nil {
 			handler.ServeHTTP(writer, request)
 		}
-	}))
+	})
 	s.url = "http://" + server.Listener.Addr().String()
+	server.Start()
+	t.Cleanup(server.Close)
+}
+
+// NewHTTP2Server returns an unstarted loopback server that accepts HTTP/1 and unencrypted HTTP/2.
+func NewHTTP2Server(handler http.HandlerFunc) *httptest.Server {
+	server := httptest.NewUnstartedServer(handler)
 	server.Config.Protocols = &http.Protocols{}
 	server.Config.Protocols.SetHTTP1(true)
 	server.Config.Protocols.SetUnencryptedHTTP2(true)
-	server.Start()
-	t.Cleanup(server.Close)
+	return server
 }
 
 func (s *pushServer) acceptPush(deviceToken string, push Push) *pushFailure {
@@ -120,11 +124,10 @@ func (d *Delegate) RegisterDevice(t testing.TB, platform model.Platform) string 
 	return device.Token
 }
 
-func encodePrivateKeyPEM(t testing.TB, privateKey any) string {
-	t.Helper()
+// EncodePrivateKeyPEM returns privateKey in the PKCS #8 form that both push services issue.
+func EncodePrivateKeyPEM(privateKey any) (string, error) {
 	der, err := x509.MarshalPKCS8PrivateKey(privateKey)
-	require.NoError(t, err)
-	return string(pem.EncodeToMemory(&pem.Block{Type: "PRIVATE KEY", Bytes: der}))
+	return string(pem.EncodeToMemory(&pem.Block{Type: "PRIVATE KEY", Bytes: der})), err
 }
 
 func writePushReply(writer http.ResponseWriter, statusCode int, body any) {

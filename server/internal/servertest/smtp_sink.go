@@ -25,6 +25,7 @@ var signInCodePattern = regexp.MustCompile(`\b\d{6}\b`)
 
 // SMTPSink is an SMTP server that records each SMS by recipient.
 type SMTPSink struct {
+	io.Closer
 	settings      config.SMTP
 	texts         inbox[string]
 	rejectionCode atomic.Int64
@@ -39,9 +40,19 @@ func StartSMTPSink(t testing.TB) *SMTPSink {
 // StartSMTPSinkWithTLS is StartSMTPSink for a value of SMTP_TLS. With TLS, it requires a password.
 func StartSMTPSinkWithTLS(t testing.TB, tlsMode string, tlsConfig *tls.Config) *SMTPSink {
 	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	sink, err := ListenSMTP(tlsMode, tlsConfig)
 	require.NoError(t, err)
-	sink := &SMTPSink{settings: config.SMTP{
+	t.Cleanup(func() { _ = sink.Close() })
+	return sink
+}
+
+// ListenSMTP is StartSMTPSinkWithTLS outside a test. The sink listens until it is closed.
+func ListenSMTP(tlsMode string, tlsConfig *tls.Config) (*SMTPSink, error) {
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	if err != nil {
+		return nil, err
+	}
+	sink := &SMTPSink{Closer: listener, settings: config.SMTP{
 		Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, TLS: tlsMode,
 		From: "hometime@example.com", RecipientTemplate: "{e164}" + smsGatewayDomain,
 	}}
@@ -56,8 +67,7 @@ func StartSMTPSinkWithTLS(t testing.TB, tlsMode string, tlsConfig *tls.Config) *
 	}))
 	server.TLSConfig = tlsConfig
 	go func() { _ = server.Serve(listener) }()
-	t.Cleanup(func() { _ = listener.Close() })
-	return sink
+	return sink, nil
 }
 
 // Settings returns the configuration that sends SMS to the sink.
@@ -85,6 +95,12 @@ func (s *SMTPSink) CountUnreadTexts(phone string) int {
 func (s *SMTPSink) ReadSignInCode(t testing.TB, phone string) string {
 	t.Helper()
 	return signInCodePattern.FindString(s.texts.waitForItem(t, phone, signInCodePattern.MatchString))
+}
+
+// TakeSignInCode is ReadSignInCode without waiting. It returns "" when no code is unread.
+func (s *SMTPSink) TakeSignInCode(phone string) string {
+	text, _ := s.texts.takeItem(phone, signInCodePattern.MatchString)
+	return signInCodePattern.FindString(text)
 }
 
 type smtpSession struct {

@@ -1,13 +1,11 @@
 package worker_test
 
 import (
-	"context"
 	"sync"
 	"testing"
 	"time"
 
 	"github.com/prometheus/client_golang/prometheus"
-	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -32,7 +30,8 @@ func newFixture(t *testing.T) *fixture {
 	s := servertest.StartScenario(t)
 	databaseName, err := s.Store.GetDatabaseName(t.Context())
 	require.NoError(t, err)
-	deleteQueuesAfterTest(t, "hometime:"+databaseName)
+	require.NoError(t, servertest.PingRedis(t.Context()))
+	t.Cleanup(func() { assert.NoError(t, servertest.DeleteTaskQueues(databaseName)) })
 	return &fixture{
 		Scenario:    s,
 		apns:        servertest.StartAPNsServer(t, time.Now),
@@ -46,22 +45,6 @@ func newFixtureWithWorker(t *testing.T) *fixture {
 	f := newFixture(t)
 	f.startWorker(t)
 	return f
-}
-
-func deleteQueuesAfterTest(t *testing.T, queueName string) {
-	t.Helper()
-	options, err := redis.ParseURL(servertest.GetRedisURL())
-	require.NoError(t, err)
-	client := redis.NewClient(options)
-	require.NoError(t, client.Ping(t.Context()).Err(), "the tests need Redis; set REDIS_URL to its address")
-	t.Cleanup(func() {
-		ctx := context.WithoutCancel(t.Context())
-		for _, key := range client.Keys(ctx, "asynq:{"+queueName+"*").Val() {
-			assert.NoError(t, client.Del(ctx, key).Err())
-		}
-		assert.NoError(t, client.SRem(ctx, "asynq:queues", queueName, queueName+":sms").Err())
-		assert.NoError(t, client.Close())
-	})
 }
 
 func (f *fixture) startWorker(t *testing.T) {
