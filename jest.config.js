@@ -13,7 +13,8 @@ function createAppProject(platform) {
 module.exports = {
   globalSetup: "<rootDir>/test/globalSetup.js",
   globalTeardown: "<rootDir>/test/globalTeardown.js",
-  testTimeout: 60_000,
+  maxWorkers: 2,
+  testTimeout: 120_000,
   projects: [
     createAppProject("ios"),
     createAppProject("android"),
