@@ -17,6 +17,13 @@ CREATE TABLE delegates (
         CHECK (deleted_at IS NULL OR (selfie_id IS NULL AND display_name = ''))
 );
 
+-- Every file that this database has asked to write. The clean-up job deletes only these, so a server
+-- that is started on the wrong database cannot erase another's selfies.
+CREATE TABLE selfie_files (
+    id         uuid PRIMARY KEY,
+    created_at timestamptz NOT NULL
+);
+
 -- A school has passed an identity check against a selfie. A retake has a new selfie_id and so no row.
 CREATE TABLE selfie_verifications (
     school_id uuid NOT NULL REFERENCES schools,
@@ -70,4 +77,4 @@ CREATE TABLE rate_limits (
 CREATE INDEX rate_limits_by_expiry ON rate_limits (expires_at);
 
 -- +goose Down
-DROP TABLE rate_limits, sign_in_codes, device_tokens, sessions, selfie_verifications, delegates;
+DROP TABLE rate_limits, sign_in_codes, device_tokens, sessions, selfie_verifications, selfie_files, delegates;

@@ -45,13 +45,13 @@ func (s *Storage) saveUpload(
 	if err != nil {
 		return uuid.Nil, err
 	}
-	consumeCtx, cancelConsume := context.WithTimeout(ctx, databaseTimeout)
-	defer cancelConsume()
-	if err := database.ConsumeSelfieUpload(consumeCtx, delegateID, now); err != nil {
+	selfieID := uuid.New()
+	startCtx, cancelStart := context.WithTimeout(ctx, databaseTimeout)
+	defer cancelStart()
+	if err := database.StartSelfieUpload(startCtx, delegateID, selfieID, now); err != nil {
 		return uuid.Nil, err
 	}
 
-	selfieID := uuid.New()
 	content, err := s.normalizeImage(ctx, upload, pixelCount)
 	if err == nil {
 		err = s.writeFile(selfieID, content)

@@ -9,7 +9,6 @@ import (
 	"log/slog"
 	"os"
 	"path/filepath"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -47,31 +46,32 @@ func (s *Storage) Read(selfieID uuid.UUID) ([]byte, error) {
 // Remove deletes the file of selfieID, after the database has stopped referring to it. A failure
 // is only logged: the file is already unreachable, and RemoveOrphans deletes it later.
 func (s *Storage) Remove(ctx context.Context, selfieID uuid.UUID) {
-	if err := os.Remove(s.buildPath(selfieID)); err != nil && !errors.Is(err, fs.ErrNotExist) {
+	if err := s.removeFile(selfieID); err != nil {
 		slog.ErrorContext(ctx, "removing selfie file failed", "error", err)
 	}
 }
 
-// RemoveOrphans deletes the files that a crash or a failed Remove left without a database reference.
+// RemoveOrphans deletes the files of this database that a crash or a failed Remove left unreferenced.
 func (s *Storage) RemoveOrphans(ctx context.Context, database *store.Store, now time.Time) error {
-	entries, err := os.ReadDir(s.directory)
+	orphanIDs, err := database.ListUnreferencedSelfieIDs(ctx, now.Add(-minOrphanAge))
 	if err != nil {
 		return err
 	}
-	var selfieIDs []uuid.UUID
-	for _, entry := range entries {
-		if selfieID, err := uuid.Parse(strings.TrimSuffix(entry.Name(), fileExtension)); err == nil {
-			selfieIDs = append(selfieIDs, selfieID)
-		}
-	}
-	orphanIDs, err := database.ListUnreferencedSelfieIDs(ctx, selfieIDs)
-	if err != nil {
-		return err
-	}
+	var removedIDs []uuid.UUID
+	var removalErr error
 	for _, orphanID := range orphanIDs {
-		if info, err := os.Stat(s.buildPath(orphanID)); err == nil && now.Sub(info.ModTime()) >= minOrphanAge {
-			s.Remove(ctx, orphanID)
+		if err := s.removeFile(orphanID); err != nil {
+			removalErr = err
+		} else {
+			removedIDs = append(removedIDs, orphanID)
 		}
+	}
+	return errors.Join(removalErr, database.DeleteSelfieFileRows(ctx, removedIDs))
+}
+
+func (s *Storage) removeFile(selfieID uuid.UUID) error {
+	if err := os.Remove(s.buildPath(selfieID)); !errors.Is(err, fs.ErrNotExist) {
+		return err
 	}
 	return nil
 }

@@ -12,14 +12,19 @@ import (
 
 var selfieUploadLimit = rateLimit{scope: "selfieUploads", maxHitCount: 10, window: 24 * time.Hour}
 
-// ConsumeSelfieUpload counts one upload of the delegate, or returns a rateLimited refusal.
-func (s *Store) ConsumeSelfieUpload(ctx context.Context, delegateID uuid.UUID, now time.Time) error {
+// StartSelfieUpload counts one upload of the delegate and records its file, or returns a
+// rateLimited refusal.
+func (s *Store) StartSelfieUpload(ctx context.Context, delegateID, selfieID uuid.UUID, now time.Time) error {
 	return s.runTransaction(ctx, now, func(tx *transaction) error {
-		return tx.consumeRateLimit(ctx, selfieUploadLimit, delegateID.String())
+		if err := tx.consumeRateLimit(ctx, selfieUploadLimit, delegateID.String()); err != nil {
+			return err
+		}
+		_, err := tx.Exec(ctx, `INSERT INTO selfie_files (id, created_at) VALUES ($1, $2)`, selfieID, now)
+		return err
 	})
 }
 
-// RefundSelfieUpload reverts ConsumeSelfieUpload after a server failure.
+// RefundSelfieUpload takes back the count of StartSelfieUpload after a server failure.
 func (s *Store) RefundSelfieUpload(ctx context.Context, delegateID uuid.UUID, now time.Time) error {
 	return s.runTransaction(ctx, now, func(tx *transaction) error {
 		return tx.refundRateLimit(ctx, selfieUploadLimit, delegateID.String())
@@ -89,9 +94,16 @@ func (s *Store) AuthorizeSelfieAccess(ctx context.Context, session model.Session
 	return err
 }
 
-// ListUnreferencedSelfieIDs returns those of selfieIDs that are no delegate's current selfie.
-func (s *Store) ListUnreferencedSelfieIDs(ctx context.Context, selfieIDs []uuid.UUID) ([]uuid.UUID, error) {
+// ListUnreferencedSelfieIDs returns the files recorded until maxCreatedAt that are no delegate's
+// current selfie.
+func (s *Store) ListUnreferencedSelfieIDs(ctx context.Context, maxCreatedAt time.Time) ([]uuid.UUID, error) {
 	return queryAll(ctx, s.pool, pgx.RowTo[uuid.UUID], `
-		SELECT candidate_id FROM unnest($1::uuid[]) AS candidate_id
-		WHERE NOT EXISTS (SELECT FROM delegates WHERE selfie_id = candidate_id)`, selfieIDs)
+		SELECT f.id FROM selfie_files f
+		WHERE f.created_at <= $1 AND NOT EXISTS (SELECT FROM delegates WHERE selfie_id = f.id)`, maxCreatedAt)
+}
+
+// DeleteSelfieFileRows deletes the records of files that have been removed.
+func (s *Store) DeleteSelfieFileRows(ctx context.Context, selfieIDs []uuid.UUID) error {
+	_, err := s.pool.Exec(ctx, `DELETE FROM selfie_files WHERE id = ANY($1)`, selfieIDs)
+	return err
 }
