@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -71,7 +72,8 @@ export function Sheet({ onClose, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const isOpen = Boolean(children);
+  // A Modal stays above every screen, including one that a link opens.
+  const isOpen = useIsFocused() && Boolean(children);
   // The last children stay rendered during the closing animation.
   const [lastChildren, setLastChildren] = useState(children);
   if (isOpen && children !== lastChildren) setLastChildren(children);

@@ -1,5 +1,3 @@
-import { useIsFocused } from "expo-router";
-
 import { Sheet } from "@/components/common/Sheet";
 import { useUnseenPickup } from "@/features/pickups/hooks/useUnseenPickup";
 import { usePickupStore } from "@/providers/appContext";
@@ -9,7 +7,6 @@ import { PickupResult } from "./PickupResult";
 
 /** The sheet of Pass detail. A pickup's result replaces the pass information. */
 export function PassSheet({ pass, nextPass, nowMs, isInfoOpen, onCloseInfo, onNextPass }) {
-  const isFocused = useIsFocused();
   const pickup = useUnseenPickup(pass.id, nowMs);
   const markPickupSeen = usePickupStore((state) => state.markPickupSeen);
 
@@ -35,5 +32,5 @@ export function PassSheet({ pass, nextPass, nowMs, isInfoOpen, onCloseInfo, onNe
   );
   const info = isInfoOpen && <PassInfo pass={pass} nowMs={nowMs} onClose={closeSheet} />;
 
-  return <Sheet onClose={closeSheet}>{isFocused && (result ?? info)}</Sheet>;
+  return <Sheet onClose={closeSheet}>{result ?? info}</Sheet>;
 }

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
@@ -35,7 +36,7 @@ function getFooterNotes(pass, isEnded, { t, dateFormatter, nowMs }) {
   return notes;
 }
 
-export function PassCard({ pass, availability, nowMs }) {
+export const PassCard = memo(function PassCard({ pass, availability, nowMs }) {
   const { colors } = useTheme();
   const textContext = useTextContext(nowMs);
   const { children, school, type } = pass;
@@ -94,7 +95,7 @@ export function PassCard({ pass, availability, nowMs }) {
       </Card>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { marginBottom: 12 },

@@ -7,9 +7,9 @@ import { PullToRefresh } from "@/components/common/PullToRefresh";
 import { TAB_LIST_STYLE } from "@/components/navigation/TabPage";
 import { useNowMs } from "@/features/clock/hooks/useNowMs";
 import { buildWalletRows } from "@/features/passes/walletRows";
-import { useInvitationStore, usePassStore } from "@/providers/appContext";
+import { usePassStore } from "@/providers/appContext";
 
-import { InvitationRow } from "./InvitationRow";
+import { InvitationList } from "./InvitationList";
 import { PassCard } from "./PassCard";
 import { WalletFilters } from "./WalletFilters";
 import { WalletPlaceholder } from "./WalletPlaceholder";
@@ -19,14 +19,15 @@ const CLOCK_INTERVAL_MS = 15_000;
 export function WalletList({ onPaste, onRefresh }) {
   const { t } = useTranslation();
   const passes = usePassStore((state) => state.passes);
-  const invitations = useInvitationStore((state) => state.invitations);
   const [filter, setFilter] = useState("all");
   const nowMs = useNowMs(CLOCK_INTERVAL_MS);
+  // The last millisecond of this interval is constant, so opening a pass renders no card again.
+  const cardNowMs = (Math.floor(nowMs / CLOCK_INTERVAL_MS) + 1) * CLOCK_INTERVAL_MS - 1;
 
   function renderRow({ item: { family, pass, availability } }) {
     if (family)
       return <ListHeading text={t("wallet.family", { name: family.parentDisplayName })} />;
-    return <PassCard pass={pass} availability={availability} nowMs={nowMs} />;
+    return <PassCard pass={pass} availability={availability} nowMs={cardNowMs} />;
   }
 
   return (
@@ -39,9 +40,7 @@ export function WalletList({ onPaste, onRefresh }) {
       ListHeaderComponent={
         <View style={styles.header}>
           {passes.length > 0 && <WalletFilters filter={filter} onChange={setFilter} />}
-          {invitations.map((invitation) => (
-            <InvitationRow key={invitation.token} invitation={invitation} />
-          ))}
+          <InvitationList hasPassesBelow={passes.length > 0} />
         </View>
       }
       ListEmptyComponent={

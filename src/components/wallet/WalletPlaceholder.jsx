@@ -17,7 +17,7 @@ const EMPTY_FILTER_KEYS = {
 export function WalletPlaceholder({ filter, onPaste, onRetry, onShowAll }) {
   const { t } = useTranslation();
   const { passes, lastCheckedAtMs, refreshError } = usePassStore((state) => state);
-  const hasInvitations = useInvitationStore((state) => state.invitations.length > 0);
+  const invitationCount = useInvitationStore((state) => state.invitations.length);
 
   if (passes.length > 0) {
     return (
@@ -30,9 +30,13 @@ export function WalletPlaceholder({ filter, onPaste, onRetry, onShowAll }) {
     if (!refreshError) return <Skeleton cardCount={3} hasBand />;
     return <LoadFailure title={t("wallet.loadFailed")} error={refreshError} onRetry={onRetry} />;
   }
-  if (hasInvitations) {
+  if (invitationCount > 0) {
     return (
-      <StatusMessage icon="mail" title={t("wallet.waitingTitle")} body={t("wallet.waitingBody")} />
+      <StatusMessage
+        icon="mail"
+        title={t("wallet.waitingTitle", { count: invitationCount })}
+        body={t("wallet.waitingBody", { count: invitationCount })}
+      />
     );
   }
   return (
