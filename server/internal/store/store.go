@@ -21,6 +21,7 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"hometime/server/migrations"
 )
@@ -49,7 +50,7 @@ func Open(ctx context.Context, databaseURL string, maxConnectionCount int32, opt
 	}
 	poolConfig.MaxConns = maxConnectionCount
 	poolConfig.ConnConfig.ConnectTimeout = connectTimeout
-	poolConfig.AfterConnect = registerUTCTimestamps
+	poolConfig.AfterConnect = registerTypes
 	for _, applyOption := range options {
 		applyOption(poolConfig)
 	}
@@ -60,8 +61,10 @@ func Open(ctx context.Context, databaseURL string, maxConnectionCount int32, opt
 	return &Store{pool: pool}, nil
 }
 
-// registerUTCTimestamps keeps responses independent of the host's time zone.
-func registerUTCTimestamps(_ context.Context, connection *pgx.Conn) error {
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	// Without this, pgx formats each uuid.UUID argument as text and parses it again.
+	pgxuuid.Register(connection.TypeMap())
+	// UTC keeps responses independent of the host's time zone.
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
