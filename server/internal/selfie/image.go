@@ -56,11 +56,18 @@ func (s *Storage) normalizeImage(ctx context.Context, upload io.Reader, pixelCou
 		return nil, model.NewError(model.ErrorCodeInvalidImage)
 	}
 	resized := imaging.Fit(decoded, maxStoredDimension, maxStoredDimension, imaging.Linear)
-	// JPEG has no alpha channel, and transparent pixels would become black.
-	background := imaging.New(resized.Rect.Dx(), resized.Rect.Dy(), color.White)
-	opaque := imaging.Overlay(background, resized, image.Point{}, 1)
 
 	var encoded bytes.Buffer
-	err = imaging.Encode(&encoded, opaque, imaging.JPEG, imaging.JPEGQuality(jpegQuality))
+	err = imaging.Encode(&encoded, removeTransparency(resized), imaging.JPEG, imaging.JPEGQuality(jpegQuality))
 	return encoded.Bytes(), err
+}
+
+// removeTransparency draws source on white. JPEG has no alpha channel, and transparent pixels would
+// become black.
+func removeTransparency(source *image.NRGBA) image.Image {
+	if source.Opaque() {
+		return source
+	}
+	background := imaging.New(source.Rect.Dx(), source.Rect.Dy(), color.White)
+	return imaging.Overlay(background, source, image.Point{}, 1)
 }
