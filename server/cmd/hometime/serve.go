@@ -5,6 +5,7 @@ import (
 	"errors"
 	"log/slog"
 	"net/http"
+	"runtime"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -19,6 +20,11 @@ import (
 	"hometime/server/internal/store"
 	"hometime/server/internal/worker"
 )
+
+// heapBallastByteCount raises the heap size at which garbage is collected. The live heap is a few
+// megabytes, so a loaded server would otherwise collect dozens of times a second. A higher GOGC would
+// also multiply the memory of large selfies.
+const heapBallastByteCount = 16 << 20
 
 // replica is the long-running parts of one server process.
 type replica struct {
@@ -45,6 +51,7 @@ func runServer(ctx context.Context, environment map[string]string) error {
 	}
 	slog.InfoContext(ctx, "starting", "disabledFeatures", settings.ListDisabledFeatures())
 
+	defer runtime.KeepAlive(make([]byte, heapBallastByteCount))
 	group, ctx := errgroup.WithContext(ctx)
 	// Sockets stay open until the last request has published its events.
 	hubCtx, stopHub := context.WithCancel(context.WithoutCancel(ctx))
