@@ -9,6 +9,8 @@ CREATE TABLE scans (
     refusal_code        text,
     -- Null when the QR is not that of a pass of this school.
     pass_id             uuid REFERENCES passes,
+    -- A copy, so that a page of the log does not read one pass for each row.
+    delegate_name       text,
     -- The remaining columns hold what an accepted scan observed, for its release to compare.
     rotation_epoch      integer,
     selfie_id           uuid,

@@ -39,7 +39,8 @@ func (s *Store) refuseScan(ctx context.Context, staff model.Session, passID uuid
 		passID = uuid.Nil
 	}
 	_, err := s.pool.Exec(ctx, `
-		INSERT INTO scans (id, school_id, staff_id, scanned_at, pass_id, refusal_code) VALUES ($1, $2, $3, $4, $5, $6)`,
+		INSERT INTO scans (id, school_id, staff_id, scanned_at, pass_id, refusal_code, delegate_name)
+		VALUES ($1, $2, $3, $4, $5, $6, (SELECT delegate_name FROM passes WHERE id = $5))`,
 		generateID(), staff.SchoolID, staff.StaffID, now, zeronull.UUID(passID), code)
 	if err != nil {
 		return err
@@ -65,10 +66,10 @@ func (s *Store) acceptScan(ctx context.Context, staff model.Session, pass model.
 	batch := &pgx.Batch{}
 	batch.Queue(`
 		INSERT INTO scans (id, school_id, staff_id, scanned_at, pass_id,
-			rotation_epoch, selfie_id, flagged_off_hours, observed_pickup_ids)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
+			delegate_name, rotation_epoch, selfie_id, flagged_off_hours, observed_pickup_ids)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
 		scan.ID, staff.SchoolID, staff.StaffID, now, pass.ID,
-		pass.RotationEpoch, pass.SelfieID, scan.FlaggedOffHours, pass.ChildPickupIDs)
+		pass.DelegateName, pass.RotationEpoch, pass.SelfieID, scan.FlaggedOffHours, pass.ChildPickupIDs)
 	batch.Queue(selectPickups+` WHERE family_id = $1 AND recorded_at >= $2 AND child_ids && $3`+orderNewestFirst,
 		pass.Family.ID, pass.School.ComputeStartOfDay(now), pass.ListChildIDs(),
 	).Query(collectInto(&scan.PickupsToday, readPickup))
@@ -80,8 +81,7 @@ func (s *Store) acceptScan(ctx context.Context, staff model.Session, pass model.
 func (s *Store) ListScans(ctx context.Context, schoolID uuid.UUID, page model.Page) (model.ScanList, error) {
 	bound := getUpperBound(page)
 	scans, err := queryAll(ctx, s.pool, pgx.RowToStructByName[model.ScanLogEntry], `
-		SELECT id, scanned_at AS at, staff_id, pass_id, refusal_code,
-			(SELECT delegate_name FROM passes WHERE passes.id = scans.pass_id)
+		SELECT id, scanned_at AS at, staff_id, pass_id, refusal_code, delegate_name
 		FROM scans WHERE school_id = $1 AND (scanned_at, id) < ($2, $3)
 		ORDER BY scanned_at DESC, id DESC LIMIT $4`, schoolID, bound.At, bound.ID, page.Limit+1)
 	scans, nextCursor := trimPage(scans, page, func(scan model.ScanLogEntry) model.Cursor {
