@@ -14,12 +14,12 @@ import { useDateFormatter } from "@/providers/LocaleProvider";
 export const PickupRow = memo(function PickupRow({ pickup, isFirst, isLast }) {
   const { t } = useTranslation();
   const { formatTime } = useDateFormatter();
-  const { isNarrow, isVeryNarrow } = useTextFit();
+  const { isNarrow } = useTextFit();
 
   return (
     <ListCell isFirst={isFirst} isLast={isLast}>
       <View accessible style={styles.row}>
-        {!isVeryNarrow && <PassTile type={pickup.passType} />}
+        {!isNarrow && <PassTile type={pickup.passType} />}
         <View style={styles.details}>
           <View style={!isNarrow && styles.titleRow}>
             <ChildNames record={pickup} />

@@ -5,9 +5,6 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
-import { FadeIn } from "@/components/common/FadeIn";
-import { TwoToneTitle } from "@/components/common/Headings";
-import { Notice } from "@/components/common/Notice";
 import { OfflineNotice } from "@/components/common/OfflineNotice";
 import { Page } from "@/components/common/Page";
 import { useTextFit } from "@/components/common/useTextFit";
@@ -16,29 +13,10 @@ import { createPhoneInput, parsePhoneInput } from "@/features/auth/phoneNumber";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
 import { getErrorText } from "@/i18n/errorText";
-import { useConnectionStore, useSessionStore, useSignInStore } from "@/providers/appContext";
+import { useConnectionStore, useSignInStore } from "@/providers/appContext";
 
-import { PassStack } from "./PassStack";
 import { PhoneField } from "./PhoneField";
-import { Wordmark } from "./Wordmark";
-
-function SessionEndNotice() {
-  const { t } = useTranslation();
-  const endReason = useSessionStore((state) => state.endReason);
-
-  if (endReason === "accountDeleted") {
-    return <Notice tone="success" icon="check-circle" text={t("signIn.accountDeleted")} />;
-  }
-  if (endReason !== "unauthorized") return null;
-  return (
-    <Notice
-      tone="warning"
-      icon="log-out"
-      title={t("signIn.signedOutTitle")}
-      text={t("signIn.signedOutBody")}
-    />
-  );
-}
+import { Welcome } from "./Welcome";
 
 export function SignInScreen() {
   const { t } = useTranslation();
@@ -85,16 +63,7 @@ export function SignInScreen() {
 
   return (
     <Page footer={footer} hasFieldError={Boolean(errorText)}>
-      <Wordmark />
-      <SessionEndNotice />
-      <PassStack />
-      <FadeIn index={1}>
-        <TwoToneTitle firstLine={t("signIn.titleFirst")} secondLine={t("signIn.titleSecond")} />
-      </FadeIn>
-      <FadeIn index={2}>
-        <AppText color="textSecondary">{t("signIn.intro")}</AppText>
-      </FadeIn>
-
+      <Welcome />
       <PhoneField
         value={phoneInput}
         errorText={errorText}
