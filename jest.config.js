@@ -14,6 +14,8 @@ module.exports = {
   globalSetup: "<rootDir>/test/globalSetup.js",
   globalTeardown: "<rootDir>/test/globalTeardown.js",
   maxWorkers: 2,
+  // Each app test file loads the whole app, and a worker keeps much of that memory.
+  workerIdleMemoryLimit: "600MB",
   testTimeout: 120_000,
   projects: [
     createAppProject("ios"),

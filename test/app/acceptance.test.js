@@ -21,6 +21,7 @@ import {
   launchWithPass,
 } from "../support/scenario";
 import {
+  expectQrAccepted,
   getButton,
   getPassCard,
   openPass,
@@ -180,7 +181,7 @@ test("check 11: in airplane mode the QR renders under the offline banner", async
   await openPass();
 
   expect(queryOfflineBanner()).toBeOnTheScreen();
-  expect((await school.staff.scanQr(await readQrForScan())).pass.id).toBe(pass.id);
+  await expectQrAccepted({ school, pass });
 });
 
 test("check 12: a link older than 7 days says that it has expired and adds no pass", async () => {

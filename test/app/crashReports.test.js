@@ -3,7 +3,7 @@ import { inspect } from "node:util";
 import { crashlytics } from "../fakes/crashlytics";
 import { qrEncoder } from "../fakes/rendering";
 import { asyncStorage, secureStore } from "../fakes/storage";
-import { backend, proxy, takeCrashReports } from "../support/app";
+import { backend, launchApp, proxy, takeCrashReports } from "../support/app";
 import { takeConsoleMessages } from "../support/consoleOutput";
 import { launchFromLink } from "../support/phone";
 import { launchWithPass, readStoredValue } from "../support/scenario";
@@ -19,6 +19,12 @@ import {
 function failEveryRequest() {
   proxy.rewriteResponses(undefined, (response) => ({ ...response, status: 500 }));
 }
+
+test("the handler for fatal errors is installed before any sign-in", async () => {
+  await launchApp();
+
+  expect(crashlytics.hasFatalErrorHandler).toBe(true);
+});
 
 test("a non-fatal error is recorded with the delegate's id", async () => {
   const { delegate } = await launchWithPass();

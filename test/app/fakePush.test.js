@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { NativeModules } from "react-native";
 
 import { createFakePush } from "../../dev/standIns/fakePush";
 import { installPushControls } from "../../dev/standIns/pushControls";
@@ -6,6 +7,9 @@ import { system } from "../fakes/system";
 import { launchApp, proxy, triggerEvent } from "../support/app";
 import { launchWithPass, recordPickup } from "../support/scenario";
 import { openPass, queryHeading, readQr } from "../support/screen";
+
+// The preset's developer menu lacks the methods of an event emitter.
+Object.assign(NativeModules.DevSettings, { addListener() {}, removeListeners() {} });
 
 let account;
 

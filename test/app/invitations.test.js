@@ -25,7 +25,7 @@ describe("an open invitation", () => {
   beforeEach(() => openLink(invitation.url));
 
   test("shows the parent, the child, the school, the type, the validity and 'Bring photo ID'", () => {
-    const texts = ["Mia T.", "Maple Grove Elementary", "Blue · Standing", "No end date"];
+    const texts = ["Mia T.", "Cedar Hill School", "Blue · Standing", "No end date"];
 
     for (const text of [/^Elena Torres/, ...texts, /^Bring photo ID/]) {
       expect(screen.getByText(text)).toBeOnTheScreen();

@@ -79,7 +79,7 @@ describe("History", () => {
     await recordPickup(account);
 
     await waitUntil(() => expect(screen.getByText("Mia T.")).toBeOnTheScreen());
-    expect(screen.getByText(/Maple Grove Elementary/)).toBeOnTheScreen();
+    expect(screen.getByText(/Cedar Hill School/)).toBeOnTheScreen();
   });
 
   test("refreshes when it is pulled", async () => {

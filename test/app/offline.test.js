@@ -9,8 +9,10 @@ import { advanceTime, launchApp, proxy, takeCrashReports } from "../support/app"
 import { enableAirplaneMode, setPhoneAndServerTime, shiftClock } from "../support/phone";
 import { createAccount, launchWithPass, recordPickup } from "../support/scenario";
 import {
+  expectQrAccepted,
   getPassCard,
   openPass,
+  openPassAfterOfflineLaunch,
   openTab,
   pressButton,
   pullToRefresh,
@@ -18,7 +20,6 @@ import {
   queryOfflineBanner,
   queryReadyBadge,
   readQr,
-  readQrForScan,
 } from "../support/screen";
 
 function formatPhoneTime(timestamp) {
@@ -65,12 +66,10 @@ describe("without a network", () => {
     async (_, clockErrorMs) => {
       shiftClock(clockErrorMs);
       const { school, pass } = await launchWithPass();
-      await enableAirplaneMode();
 
-      await launchApp();
-      await openPass();
+      await openPassAfterOfflineLaunch();
 
-      expect((await school.staff.scanQr(await readQrForScan())).pass.id).toBe(pass.id);
+      await expectQrAccepted({ school, pass });
     },
   );
 

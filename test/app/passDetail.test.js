@@ -32,7 +32,7 @@ test("usable: shows the QR, the selfie, the names, the school and the pass type"
 
   expect(readQr()).not.toBeNull();
   expect(screen.getByLabelText("Your photo")).toBeOnTheScreen();
-  for (const text of ["Mia T.", "Rosa Alvarez", "Maple Grove Elementary", "Blue · Standing"]) {
+  for (const text of ["Mia T.", "Rosa Alvarez", "Cedar Hill School", "Blue · Standing"]) {
     expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
   }
 });

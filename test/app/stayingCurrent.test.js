@@ -3,22 +3,21 @@ import { screen } from "@testing-library/react-native";
 import { MINUTE_MS } from "@/lib/time/durations";
 
 import { secureStore } from "../fakes/storage";
-import { advanceTime, launchApp, proxy, triggerEvent, waitUntil } from "../support/app";
-import { enableAirplaneMode, moveToBackground, moveToForeground } from "../support/phone";
+import { advanceTime, proxy, triggerEvent, waitUntil } from "../support/app";
+import { moveToBackground, moveToForeground } from "../support/phone";
 import { launchWithPass, readStoredValue } from "../support/scenario";
 import {
+  expectQrAccepted,
   getPassCard,
   openPass,
+  openPassAfterOfflineLaunch,
   openTab,
   pressButton,
   pullToRefresh,
   queryHeading,
   queryReadyBadge,
   readQr,
-  readQrForScan,
 } from "../support/screen";
-
-const EVENTS_ROUTE = "GET /events";
 
 describe("the event socket", () => {
   test("hides the QR before any refetch has returned", async () => {
@@ -118,7 +117,7 @@ describe("in the background", () => {
   });
 
   test("a revocation is fetched on return, even when no socket can connect", async () => {
-    proxy.dropRequests(EVENTS_ROUTE);
+    proxy.dropRequests("GET /events");
     const { family, pass } = await launchWithPass();
     await moveToBackground();
     await family.parent.revokePass(pass.id);
@@ -150,18 +149,16 @@ describe("a rotation", () => {
 
     await rotateSecret(school, pass);
 
-    expect((await school.staff.scanQr(await readQrForScan())).pass.id).toBe(pass.id);
+    await expectQrAccepted({ school, pass });
   });
 
   test("is stored before the pass is opened, so the QR is accepted offline", async () => {
     const { school, pass } = await launchWithPass();
     await rotateSecret(school, pass);
-    await enableAirplaneMode();
 
-    await launchApp();
-    await openPass();
+    await openPassAfterOfflineLaunch();
 
-    expect((await school.staff.scanQr(await readQrForScan())).pass.id).toBe(pass.id);
+    await expectQrAccepted({ school, pass });
   });
 
   test("whose secret cannot be fetched shows no QR until a retry succeeds", async () => {

@@ -1,11 +1,12 @@
 import { fileSystem } from "../fakes/fileSystem";
 import { asyncStorage, secureStore } from "../fakes/storage";
 import { backend, launchApp, proxy, takeCrashReports } from "../support/app";
-import { enableAirplaneMode, moveToBackground, moveToForeground } from "../support/phone";
+import { moveToBackground, moveToForeground } from "../support/phone";
 import { launchWithPass } from "../support/scenario";
 import {
   getButton,
   openPass,
+  openPassAfterOfflineLaunch,
   queryPassCards,
   queryReadyBadge,
   readQr,
@@ -19,10 +20,7 @@ beforeEach(async () => {
 });
 
 async function expectQrAfterOfflineRestart() {
-  await enableAirplaneMode();
-  await launchApp();
-  expect(queryReadyBadge()).toBeOnTheScreen();
-  await openPass();
+  await openPassAfterOfflineLaunch();
   expect(readQr()).not.toBeNull();
 }
 

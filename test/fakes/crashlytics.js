@@ -3,6 +3,7 @@ import { createFakeState } from "./fakeState";
 export const crashlytics = createFakeState(() => ({
   /** False in a build without the Firebase configuration file. */
   isConfigured: true,
+  hasFatalErrorHandler: false,
   userId: "",
   reports: [],
 }));
@@ -10,6 +11,7 @@ export const crashlytics = createFakeState(() => ({
 jest.doMock("@react-native-firebase/crashlytics", () => ({
   getCrashlytics() {
     if (!crashlytics.isConfigured) throw new Error("No Firebase App '[DEFAULT]' has been created");
+    crashlytics.hasFatalErrorHandler = true;
     return crashlytics;
   },
   recordError({ reports, userId }, error) {

@@ -2,6 +2,7 @@ import { Platform } from "react-native";
 
 import { createFakeState } from "./fakeState";
 import { registerNativeModule } from "./nativeModules";
+import { system } from "./system";
 
 export const USER_BRIGHTNESS = 0.4;
 
@@ -30,7 +31,9 @@ registerNativeModule(
   Platform.select({
     ios: {
       getBrightnessAsync: async () => display.systemBrightness,
-      setBrightnessAsync: (systemBrightness) => updateDisplay({ systemBrightness }),
+      async setBrightnessAsync(brightness) {
+        if (system.appState !== "background") display.systemBrightness = brightness;
+      },
     },
     android: {
       // With adaptive brightness, the Kotlin module reads a hidden setting and gives no default.

@@ -3,6 +3,11 @@ import { backend, launchApp } from "./app";
 
 let defaultSchoolPromise;
 
+// The demo seed's tests share the server, and that seed recognises its schools by name.
+function createSchool(settings) {
+  return backend.createSchool({ name: "Cedar Hill School", ...settings });
+}
+
 export function writeStoredValue(storage, key, data) {
   storage.items.set(key, JSON.stringify({ version: 1, data }));
 }
@@ -23,8 +28,8 @@ export async function storeSession(delegate) {
  */
 export async function createAccount({ schoolSettings, profile } = {}) {
   const school = await (schoolSettings
-    ? backend.createSchool(schoolSettings)
-    : (defaultSchoolPromise ??= backend.createSchool()));
+    ? createSchool(schoolSettings)
+    : (defaultSchoolPromise ??= createSchool()));
   const [family, delegate] = await Promise.all([
     backend.createFamily(school),
     backend.createDelegate(),

@@ -2,7 +2,8 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Modal, RefreshControl } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 
-import { advanceTime, backend, proxy, triggerEvent } from "./app";
+import { advanceTime, backend, launchApp, proxy, triggerEvent } from "./app";
+import { enableAirplaneMode } from "./phone";
 
 export function getButton(name) {
   return screen.getByRole("button", { name });
@@ -84,6 +85,19 @@ export function readQr() {
 export async function readQrForScan() {
   await advanceTime(jest.getRealSystemTime() - proxy.getLastServerTimeMs());
   return readQr();
+}
+
+export async function expectQrAccepted({ school, pass }) {
+  const scan = await school.staff.scanQr(await readQrForScan());
+  expect(scan.pass.id).toBe(pass.id);
+}
+
+/** Starts the app again without a network, and opens Mia's pass. */
+export async function openPassAfterOfflineLaunch() {
+  await enableAirplaneMode();
+  await launchApp();
+  expect(queryReadyBadge()).toBeOnTheScreen();
+  await openPass();
 }
 
 export function queryOfflineBanner() {
