@@ -60,6 +60,8 @@ describe("sign-out", () => {
 
     await signOut();
     await signIn(secondDelegate.phone);
+    // A refetch would replace leaked data before the assertions see it.
+    proxy.dropRequests();
     await triggerEvent(releaseResponses);
 
     expect(queryHeading("No passes yet.")).toBeOnTheScreen();
