@@ -56,6 +56,9 @@ export function getValidityText(pass, { t, dateFormatter, nowMs }) {
   const endMs = Date.parse(pass.validUntil);
   // validUntil is exclusive, so an end at midnight belongs to the day before.
   const lastValidMs = endMs - 1;
+  if (!hasStarted && isSameDay(startMs, endMs, timeZone)) {
+    return `${formatDateTime(startMs, context)} – ${formatTime(endMs, context)}`;
+  }
   if (!hasStarted || endMs <= nowMs) {
     return formatDateRange(startMs, lastValidMs, dateFormatter, context);
   }

@@ -15,6 +15,10 @@ test.each([
   ["Until Jun 9, 2028", { validUntil: "2028-06-10T00:00:00-05:00" }],
   ["Jan 4 – Jan 8", { validUntil: "2027-01-09T00:00:00-06:00" }],
   ["Jan 14", { validFrom: "2027-01-14T00:00:00-06:00", validUntil: "2027-01-15T00:00:00-06:00" }],
+  [
+    "Jan 14, 2:00 PM – 5:00 PM",
+    { validFrom: "2027-01-14T14:00:00-06:00", validUntil: "2027-01-14T17:00:00-06:00" },
+  ],
   ["Jan 4 – Jan 7", { state: "revoked", revokedAt: "2027-01-07T20:00:00-06:00" }],
   ["Jan 4", { state: "used", lastPickupAt: "2027-01-04T15:00:00-06:00" }],
   [
