@@ -6,6 +6,8 @@ import { ROUTES } from "@/config/routes";
 import { useLock } from "@/features/lock/hooks/useLock";
 import { useSessionStore } from "@/providers/appContext";
 
+import { SignOutConfirmation } from "./SignOut";
+
 export function RetakeConfirmation({ onClose }) {
   const { t } = useTranslation();
 
@@ -29,16 +31,13 @@ export function RetakeConfirmation({ onClose }) {
 
 export function NoScreenLockConfirmation({ onClose }) {
   const { t } = useTranslation();
-  const signOut = useSessionStore((state) => state.signOut);
 
   return (
-    <Confirmation
+    <SignOutConfirmation
       icon="lock"
-      tone="warning"
       title={t("lock.noScreenLockTitle")}
       body={t("lock.noScreenLock")}
       confirmLabel={t("lock.signInAgain")}
-      onConfirm={signOut}
       onClose={onClose}
     />
   );

@@ -6,7 +6,8 @@ import { Confirmation } from "@/components/common/Confirmation";
 import { Sheet } from "@/components/common/Sheet";
 import { useSessionStore } from "@/providers/appContext";
 
-export function SignOutConfirmation({ onClose }) {
+/** `props` are those of Confirmation, and replace the default texts. */
+export function SignOutConfirmation(props) {
   const { t } = useTranslation();
   const signOut = useSessionStore((state) => state.signOut);
 
@@ -18,7 +19,7 @@ export function SignOutConfirmation({ onClose }) {
       body={t("settings.signOutBody")}
       confirmLabel={t("settings.signOutConfirm")}
       onConfirm={signOut}
-      onClose={onClose}
+      {...props}
     />
   );
 }
