@@ -4,7 +4,9 @@ const { listDemoPasses, sendInvitation } = require("./simulator");
 const INITIAL_PASS_TYPES = ["orange", "red", "indigo", "blue"];
 
 async function seedSchool(demo, school) {
-  const rows = await demo.queryDatabase("SELECT 1 FROM schools WHERE name = $1", [school.name]);
+  const rows = await demo.queryDatabase("SELECT 1 FROM staff_members WHERE phone = $1", [
+    school.administrator.phone,
+  ]);
   if (rows.length === 0) {
     const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
     await demo.runCreateSchool({ ...school, timezone: timeZone });

@@ -3,7 +3,6 @@ import { backend, launchApp } from "./app";
 
 let defaultSchoolPromise;
 
-// The demo seed's tests share the server, and that seed recognises its schools by name.
 function createSchool(settings) {
   return backend.createSchool({ name: "Cedar Hill School", ...settings });
 }
