@@ -19,9 +19,9 @@ func (h *handlers) recordPickup(c *gin.Context) {
 	case err != nil:
 		abortWithError(c, err)
 	case isNew:
-		c.JSON(http.StatusCreated, pickup)
+		writeJSON(c, http.StatusCreated, pickup)
 	default:
-		c.JSON(http.StatusOK, pickup)
+		writeJSON(c, http.StatusOK, pickup)
 	}
 }
 

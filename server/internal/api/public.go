@@ -27,7 +27,7 @@ func (h *handlers) getAppleAppSiteAssociation(c *gin.Context) {
 		abortWithError(c, model.NewError(model.ErrorCodeNotFound))
 		return
 	}
-	c.JSON(http.StatusOK, gin.H{"applinks": gin.H{"details": []gin.H{{
+	writeJSON(c, http.StatusOK, gin.H{"applinks": gin.H{"details": []gin.H{{
 		"appIDs":     []string{apps.AppleTeamID + "." + apps.IOSBundleID},
 		"components": []gin.H{{"/": "/invite/*"}},
 	}}}})
@@ -39,7 +39,7 @@ func (h *handlers) getAssetLinks(c *gin.Context) {
 		abortWithError(c, model.NewError(model.ErrorCodeNotFound))
 		return
 	}
-	c.JSON(http.StatusOK, []gin.H{{
+	writeJSON(c, http.StatusOK, []gin.H{{
 		"relation": []string{"delegate_permission/common.handle_all_urls"},
 		"target": gin.H{
 			"namespace":                "android_app",

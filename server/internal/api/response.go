@@ -9,6 +9,7 @@ import (
 	"runtime/debug"
 	"strconv"
 
+	"github.com/bytedance/sonic"
 	"github.com/gin-gonic/gin"
 
 	"hometime/server/internal/i18n"
@@ -38,13 +39,23 @@ var statusesByCode = map[model.ErrorCode]int{
 	model.ErrorCodeUnavailable:         http.StatusServiceUnavailable,
 }
 
+// writeJSON is c.JSON with a faster encoder, which Gin itself selects only through a build tag.
+func writeJSON(c *gin.Context, status int, body any) {
+	content, err := sonic.ConfigStd.Marshal(body)
+	if err != nil {
+		abortWithError(c, err)
+		return
+	}
+	c.Data(status, "application/json; charset=utf-8", content)
+}
+
 // respondJSON adapts a handler that returns the body of a response with status.
 func respondJSON[Body any](status int, handle func(*gin.Context) (Body, error)) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		if body, err := handle(c); err != nil {
 			abortWithError(c, err)
 		} else {
-			c.JSON(status, body)
+			writeJSON(c, status, body)
 		}
 	}
 }

@@ -15,6 +15,7 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/bytedance/sonic"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -64,6 +65,12 @@ func Open(ctx context.Context, databaseURL string, maxConnectionCount int32, opt
 func registerTypes(_ context.Context, connection *pgx.Conn) error {
 	// Without this, pgx formats each uuid.UUID argument as text and parses it again.
 	pgxuuid.Register(connection.TypeMap())
+	// Every pass and pickup has JSON columns, and encoding/json would dominate the cost of reading them.
+	json := sonic.ConfigStd
+	connection.TypeMap().RegisterTypes([]*pgtype.Type{
+		{Name: "json", OID: pgtype.JSONOID, Codec: &pgtype.JSONCodec{Marshal: json.Marshal, Unmarshal: json.Unmarshal}},
+		{Name: "jsonb", OID: pgtype.JSONBOID, Codec: &pgtype.JSONBCodec{Marshal: json.Marshal, Unmarshal: json.Unmarshal}},
+	})
 	// UTC keeps responses independent of the host's time zone.
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
